@@ -1,0 +1,84 @@
+package auth
+
+import (
+	"cmp"
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"kurinji/server/internal/apitypes"
+	"kurinji/server/internal/apperror"
+	"kurinji/server/internal/model"
+)
+
+const (
+	// authenticationTimeout is short, so that every request fails quickly while PostgreSQL does not answer.
+	authenticationTimeout = 3 * time.Second
+	activityInterval      = 2 * time.Minute
+)
+
+// ErrUnauthorized is the answer to a missing, expired or revoked token.
+var ErrUnauthorized = apperror.New(apitypes.ErrorCodeUnauthorized, "token is missing, expired or revoked")
+
+// Principal is the caller of a request, as PostgreSQL has them now.
+type Principal struct {
+	UserID    uuid.UUID
+	SessionID uuid.UUID
+	Role      apitypes.Role
+	model.AccountState
+	LastActiveAt          time.Time
+	DeliveredMessageCount int64
+	// HasLapsedPlan is set from the end of Plus until the member's settings have been reset.
+	HasLapsedPlan  bool
+	TokenExpiresAt time.Time
+}
+
+// CheckRole returns forbidden unless the caller has the given role.
+func (p Principal) CheckRole(role apitypes.Role) error {
+	if p.Role != role {
+		return apperror.New(apitypes.ErrorCodeForbidden, "the operation needs the role "+string(role))
+	}
+	return nil
+}
+
+// CheckNotSuspended returns account_suspended, with its end date, during a suspension.
+func (p Principal) CheckNotSuspended(now time.Time) error {
+	if p.GetStatus(now) != apitypes.AccountStatusSuspended {
+		return nil
+	}
+	return &apperror.Error{Code: apitypes.ErrorCodeAccountSuspended, Message: "the account is suspended", SuspendedUntil: p.SuspendedUntil}
+}
+
+// Authenticate resolves an access token. It reads the session, role and status on every call,
+// so a sign-out or a suspension takes effect before the token expires.
+func (s *Service) Authenticate(ctx context.Context, accessToken string) (Principal, error) {
+	claims, err := s.parseToken(accessAudience, accessToken)
+	if err != nil {
+		return Principal{}, ErrUnauthorized
+	}
+	ctx, cancel := context.WithTimeout(ctx, authenticationTimeout)
+	defer cancel()
+
+	principal := Principal{TokenExpiresAt: claims.ExpiresAt.Time}
+	result := s.DB.WithContext(ctx).Raw(`
+		SELECT sessions.id AS session_id, user_id, role, users.status, suspended_until, last_active_at, delivered_message_count,
+			plan = 'plus' AND ends_at <= ? AS has_lapsed_plan
+		FROM sessions
+		JOIN users ON users.id = user_id
+		JOIN user_activities USING (user_id)
+		LEFT JOIN subscriptions USING (user_id)
+		WHERE sessions.id = ?`, s.Clock.Now(), claims.ID).Find(&principal)
+	if result.RowsAffected == 0 {
+		return Principal{}, cmp.Or[error](result.Error, ErrUnauthorized)
+	}
+	if s.Clock.Since(principal.LastActiveAt) < activityInterval {
+		return principal, nil
+	}
+	return principal, s.RecordActivity(ctx, principal.UserID)
+}
+
+// RecordActivity sets the user's last active time to now.
+func (s *Service) RecordActivity(ctx context.Context, userID uuid.UUID) error {
+	return s.DB.WithContext(ctx).Model(&model.UserActivity{UserID: userID}).Update("last_active_at", s.Clock.Now()).Error
+}
