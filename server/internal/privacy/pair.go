@@ -39,6 +39,7 @@ type Actions struct {
 	HasInContacts      bool
 	HasRequestedPhotos bool
 	WasGrantedPhotos   bool
+	WasDeniedPhotos    bool
 	// MessageRequest is the state of the request that this member sent, or empty.
 	MessageRequest model.MessageRequestState
 	// PhotoAccess is this member's access to the other's private photos, or empty.
