@@ -75,6 +75,7 @@ CREATE TABLE photo_accesses (
     source       text NOT NULL CHECK (source IN ('request', 'auto')),
     is_requested boolean NOT NULL,
     was_granted  boolean NOT NULL,
+    was_denied   boolean NOT NULL DEFAULT false,
     updated_at   timestamptz NOT NULL,
     PRIMARY KEY (owner_id, viewer_id)
 );

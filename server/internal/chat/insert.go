@@ -33,7 +33,8 @@ type insertMessageParams struct {
 	IsDelivered bool
 }
 
-// insertMessage stores a message from the pair's viewer. One from behind the viewer's own shield is not delivered.
+// insertMessage stores a message from the pair's viewer. One from behind the viewer's own shield is not delivered,
+// unless it is a reply, which establishes the contact.
 func insertMessage(db *gorm.DB, pair privacy.Pair, draft Draft, batch *events.Batch) (model.Message, error) {
 	params := insertMessageParams{
 		Message: model.Message{
@@ -41,7 +42,7 @@ func insertMessage(db *gorm.DB, pair privacy.Pair, draft Draft, batch *events.Ba
 			ClientID: draft.ClientID, Body: draft.Body, SentAt: pair.Now,
 		},
 		RecipientID: pair.Owner.ID,
-		IsDelivered: !pair.Reverse().IsShielded(),
+		IsDelivered: pair.HasOwnerWritten() || !pair.Reverse().IsShielded(),
 	}
 	message := params.Message
 	if err := db.Raw(insertMessageQuery, params).Find(&message.Sequence).Error; err != nil {

@@ -55,6 +55,7 @@ func buildActionsJoin(actor, other string) string {
 		SELECT NOT answer.passed AS {actor}_has_liked, answer.passed AS {actor}_has_passed,
 			access.state AS {actor}_photo_access, access.updated_at AS {actor}_photo_access_updated_at,
 			access.is_requested AS {actor}_has_requested_photos, access.was_granted AS {actor}_was_granted_photos,
+			access.was_denied AS {actor}_was_denied_photos,
 			(SELECT state FROM message_requests WHERE from_id = {actor}.id AND to_id = {other}.id) AS {actor}_message_request,
 			(SELECT true FROM contact_hashes WHERE user_id = {actor}.id AND hash = {other}.phone_hash) AS {actor}_has_in_contacts,
 			(SELECT true FROM denylist_hashes
