@@ -36,8 +36,8 @@ func (s *Service) Delete(ctx context.Context, userID uuid.UUID) error {
 			}
 		}
 		return runSteps(tx, userID,
-			s.Photos.DeleteAll, s.Verifications.WithdrawPending, profile.Unpublish,
-			privacy.DeleteContacts, billing.DeleteSubscription, s.Auth.MarkDeleted)
+			s.Chat.DeleteWithheldRequests, s.Photos.DeleteAll, s.Verifications.WithdrawPending, profile.Unpublish,
+			privacy.DeleteContacts, billing.DeleteSubscription, match.CarryOverBlocks, s.Auth.MarkDeleted)
 	})
 	if err != nil {
 		return err

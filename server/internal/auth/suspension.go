@@ -1,12 +1,14 @@
 package auth
 
 import (
+	"database/sql"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"kurinji/server/internal/database"
+	"kurinji/server/internal/model"
 )
 
 // linkedAccounts selects an account and those that share an identifier with it: a deleted account and
@@ -15,6 +17,13 @@ const linkedAccounts = `id IN (
 	SELECT linked.id FROM users account
 	JOIN users linked ON linked.email_hash = account.email_hash OR linked.phone_hash = account.phone_hash
 	WHERE account.id = @id)`
+
+// ListLinkedAccountIDs returns the accounts that a suspension of the user applies to, the user's among them.
+func ListLinkedAccountIDs(db *gorm.DB, userID uuid.UUID) ([]uuid.UUID, error) {
+	var userIDs []uuid.UUID
+	err := db.Model(&model.User{}).Where(linkedAccounts, sql.Named("id", userID)).Pluck("id", &userIDs).Error
+	return userIDs, err
+}
 
 // Suspend suspends an account until the given time, or permanently when it is nil. It never shortens a suspension.
 func (s *Service) Suspend(tx *gorm.DB, userID uuid.UUID, until *time.Time) error {

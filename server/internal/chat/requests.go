@@ -2,6 +2,7 @@ package chat
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -63,6 +64,21 @@ func (s *Service) DeclineRequest(ctx context.Context, recipientID, requestID uui
 	})
 }
 
+// DeleteWithheldRequests removes the requests that the sender's own shield has kept from their recipients.
+// Call it before a deletion removes that shield, or the recipients could learn of them by reporting.
+func (s *Service) DeleteWithheldRequests(tx *gorm.DB, senderID uuid.UUID) error {
+	var recipientIDs []uuid.UUID
+	if err := tx.Model(&model.MessageRequest{}).Where("from_id = ?", senderID).Pluck("to_id", &recipientIDs).Error; err != nil {
+		return err
+	}
+	access, err := s.Privacy.LoadAccessContext(tx, senderID, recipientIDs)
+	if err != nil {
+		return err
+	}
+	shieldedIDs := slices.DeleteFunc(recipientIDs, func(recipientID uuid.UUID) bool { return !access[recipientID].Reverse().IsShielded() })
+	return tx.Delete(&model.MessageRequest{}, "from_id = ? AND to_id IN ?", senderID, shieldedIDs).Error
+}
+
 func (s *Service) decideRequest(ctx context.Context, recipientID, requestID uuid.UUID, decide privacy.PairUpdate) error {
 	var request model.MessageRequest
 	if err := s.DB.WithContext(ctx).Take(&request, "id = ? AND to_id = ?", requestID, recipientID).Error; err != nil {
@@ -100,13 +116,13 @@ func createRequest(tx *gorm.DB, pair privacy.Pair, draft Draft, batch *events.Ba
 	}).Error
 }
 
-// checkIsRepeatedRequest lets a retry succeed and refuses a second request.
-func checkIsRepeatedRequest(tx *gorm.DB, pair privacy.Pair, draft Draft) error {
-	result := tx.Find(&model.MessageRequest{}, "from_id = ? AND to_id = ? AND client_id = ?", pair.Viewer.ID, pair.Owner.ID, draft.ClientID)
-	if result.Error == nil && result.RowsAffected == 0 {
-		return errContactRefused
+// isRepeatedRequest reports whether draft is a retry of the viewer's request, whatever has become of it.
+func isRepeatedRequest(tx *gorm.DB, pair privacy.Pair, draft Draft) (bool, error) {
+	if pair.Viewer.MessageRequest == "" {
+		return false, nil
 	}
-	return result.Error
+	result := tx.Find(&model.MessageRequest{}, "from_id = ? AND to_id = ? AND client_id = ?", pair.Viewer.ID, pair.Owner.ID, draft.ClientID)
+	return result.RowsAffected > 0, result.Error
 }
 
 // acceptRequest accepts the owner's pending request to the viewer, and returns the updated pair.

@@ -43,11 +43,13 @@ func (s *Service) Send(ctx context.Context, senderID, conversationID uuid.UUID, 
 func (s *Service) SendFirst(ctx context.Context, senderID, recipientID uuid.UUID, draft Draft) (apitypes.FirstMessageResult, error) {
 	var result apitypes.FirstMessageResult
 	err := s.Privacy.UpdateVisiblePair(ctx, senderID, recipientID, func(tx *gorm.DB, pair privacy.Pair, batch *events.Batch) error {
-		action := pair.GetContactAction()
-		if action == apitypes.ContactActionPending {
-			return checkIsRepeatedRequest(tx, pair, draft)
+		if pair.Viewer.MessageRequest == model.MessageRequestAccepted {
+			result.ConversationID = &pair.Conversation.ID
 		}
-		if action == apitypes.ContactActionRequest {
+		if isRepeated, err := isRepeatedRequest(tx, pair, draft); err != nil || isRepeated {
+			return err
+		}
+		if pair.GetContactAction() == apitypes.ContactActionRequest {
 			return createRequest(tx, pair, draft, batch)
 		}
 		message, err := s.sendLocked(tx, pair, draft, batch)

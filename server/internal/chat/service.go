@@ -28,7 +28,7 @@ func AttachMatch(tx *gorm.DB, pair privacy.Pair, matchID uuid.UUID) (uuid.UUID, 
 	if err != nil {
 		return uuid.Nil, err
 	}
-	if err := deleteRequests(tx, pair, model.MessageRequestPending, model.MessageRequestDeclined); err != nil {
+	if err := selectRequests(tx, pair).Delete(&model.MessageRequest{}, "state <> 'accepted'").Error; err != nil {
 		return uuid.Nil, err
 	}
 	err = tx.Model(&pair.Conversation).Updates(map[string]any{"match_id": matchID, "last_activity_at": pair.Now}).Error
@@ -37,7 +37,8 @@ func AttachMatch(tx *gorm.DB, pair privacy.Pair, matchID uuid.UUID) (uuid.UUID, 
 
 // EndConversation cancels the pair's pending requests and ends their conversation, if they have an open one.
 func EndConversation(tx *gorm.DB, pair privacy.Pair) error {
-	if err := deleteRequests(tx, pair, model.MessageRequestPending); err != nil {
+	// A request is kept as declined, because its text is the evidence for a report.
+	if err := selectRequests(tx, pair).Where("state = 'pending'").Update("state", model.MessageRequestDeclined).Error; err != nil {
 		return err
 	}
 	// The shield may be gone later, as it is after a deletion, and what it withheld must stay unseen.
@@ -59,7 +60,6 @@ func ensureConversation(tx *gorm.DB, pair privacy.Pair) (privacy.Pair, error) {
 	return pair, tx.Create(&pair.Conversation).Error
 }
 
-func deleteRequests(tx *gorm.DB, pair privacy.Pair, states ...model.MessageRequestState) error {
-	return tx.Where("(from_id, to_id) IN ((?, ?), (?, ?))", pair.Viewer.ID, pair.Owner.ID, pair.Owner.ID, pair.Viewer.ID).
-		Delete(&model.MessageRequest{}, "state IN ?", states).Error
+func selectRequests(tx *gorm.DB, pair privacy.Pair) *gorm.DB {
+	return tx.Model(&model.MessageRequest{}).Where("(from_id, to_id) IN ((?, ?), (?, ?))", pair.Viewer.ID, pair.Owner.ID, pair.Owner.ID, pair.Viewer.ID)
 }

@@ -55,7 +55,13 @@ func (s *Service) Block(ctx context.Context, viewerID uuid.UUID, reference apity
 		if err := tx.Delete(&model.Like{}, "from_id = ? AND to_id = ? AND NOT passed", viewerID, pair.Owner.ID).Error; err != nil {
 			return err
 		}
-		return EndRelationship(tx, pair, batch)
+		if !isMaskedLike(pair, reference) {
+			return EndRelationship(tx, pair, batch)
+		}
+		// member.removed would give the blocker the user id behind the mask.
+		batch.AddResourceChanged(viewerID, apitypes.ResourceLikes)
+		announceRemoval(pair.Reverse(), batch)
+		return storeRelationshipEnd(tx, pair)
 	})
 }
 
@@ -101,10 +107,13 @@ func (s *Service) loadReportablePair(db *gorm.DB, viewerID, ownerID uuid.UUID) (
 	return pair, err
 }
 
+func isMaskedLike(pair privacy.Pair, reference apitypes.MemberReference) bool {
+	return reference.Kind == apitypes.MemberReferenceKindLike && !pair.Viewer.HasPlus
+}
+
 // getKnownName keeps the blocked list from unmasking a like or naming a hidden member.
 func getKnownName(pair privacy.Pair, reference apitypes.MemberReference) *string {
-	isMasked := reference.Kind == apitypes.MemberReferenceKindLike && !pair.Viewer.HasPlus
-	if isMasked || !pair.CanViewProfile() && !pair.CanOpenConversation() {
+	if isMaskedLike(pair, reference) || !pair.CanViewProfile() && !pair.CanOpenConversation() {
 		return nil
 	}
 	return new(pair.GetOwnerName())

@@ -43,11 +43,19 @@ func (s *Service) Unmatch(ctx context.Context, viewerID, conversationID uuid.UUI
 // EndRelationship ends the pair's match, conversation, photo access and requests.
 // It serves unmatch, block and deletion alike, so the other member cannot tell them apart.
 func EndRelationship(tx *gorm.DB, pair privacy.Pair, batch *events.Batch) error {
-	for _, direction := range []privacy.Pair{pair, pair.Reverse()} {
-		if direction.CanViewProfile() {
-			batch.AddMemberRemoved(direction.Viewer.ID, direction.Owner.ID)
-		}
+	announceRemoval(pair, batch)
+	announceRemoval(pair.Reverse(), batch)
+	return storeRelationshipEnd(tx, pair)
+}
+
+// announceRemoval tells the viewer to drop the owner, unless the owner is already hidden from them.
+func announceRemoval(pair privacy.Pair, batch *events.Batch) {
+	if pair.CanViewProfile() {
+		batch.AddMemberRemoved(pair.Viewer.ID, pair.Owner.ID)
 	}
+}
+
+func storeRelationshipEnd(tx *gorm.DB, pair privacy.Pair) error {
 	if pair.IsMatched() {
 		if err := tx.Model(&model.Match{}).Where("id = ?", pair.Conversation.MatchID).Update("unmatched_at", pair.Now).Error; err != nil {
 			return err

@@ -55,7 +55,9 @@ type PhotoAccess struct {
 	IsRequested bool
 	// WasGranted is set once the viewer has had access, which lets a moderator see the photos in their report.
 	WasGranted bool
-	UpdatedAt  time.Time `gorm:"autoUpdateTime:false"`
+	// WasDenied is set once the owner has refused, so that asking again cannot trigger an auto-release.
+	WasDenied bool
+	UpdatedAt time.Time `gorm:"autoUpdateTime:false"`
 }
 
 // Block hides two members from each other. BlockedID is nil once that account is purged.

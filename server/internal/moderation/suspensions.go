@@ -49,13 +49,19 @@ func (s *Service) LiftSuspension(ctx context.Context, moderatorID, userID uuid.U
 }
 
 func (s *Service) suspendMember(tx *gorm.DB, userID uuid.UUID, until *time.Time, batch *events.Batch) error {
-	audience, err := s.Privacy.LoadAudience(tx, userID)
+	accountIDs, err := auth.ListLinkedAccountIDs(tx, userID)
 	if err != nil {
 		return err
 	}
-	for _, pair := range audience {
-		batch.AddMemberRemoved(pair.Viewer.ID, userID)
+	for _, accountID := range accountIDs {
+		audience, err := s.Privacy.LoadAudience(tx, accountID)
+		if err != nil {
+			return err
+		}
+		for _, pair := range audience {
+			batch.AddMemberRemoved(pair.Viewer.ID, accountID)
+		}
+		batch.AddSessionCheck(accountID)
 	}
-	batch.AddSessionCheck(userID)
 	return s.Auth.Suspend(tx, userID, until)
 }

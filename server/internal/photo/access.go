@@ -58,14 +58,13 @@ func (s *Service) SetAccess(ctx context.Context, ownerID, viewerID uuid.UUID, st
 	})
 }
 
-// EndAccess revokes access and cancels requests in both directions, after an unmatch or a block.
+// EndAccess revokes access and denies requests in both directions, after an unmatch or a block.
+// It deletes no row, or a viewer could erase the owner's earlier decision by blocking and unblocking.
 func EndAccess(tx *gorm.DB, pair privacy.Pair) error {
-	bothDirections := tx.Where("(owner_id, viewer_id) IN ((?, ?), (?, ?))", pair.Owner.ID, pair.Viewer.ID, pair.Viewer.ID, pair.Owner.ID)
-	if err := tx.Where(bothDirections).Delete(&model.PhotoAccess{}, "state = 'pending'").Error; err != nil {
-		return err
-	}
-	return tx.Model(&model.PhotoAccess{}).Where(bothDirections).Where("state = 'granted'").
-		Updates(map[string]any{"state": apitypes.PhotoAccessStateRevoked, "updated_at": pair.Now}).Error
+	return tx.Exec(`
+		UPDATE photo_accesses SET state = CASE state WHEN 'granted' THEN 'revoked' ELSE 'denied' END, updated_at = ?
+		WHERE (owner_id, viewer_id) IN ((?, ?), (?, ?)) AND state IN ('granted', 'pending')`,
+		pair.Now, pair.Owner.ID, pair.Viewer.ID, pair.Viewer.ID, pair.Owner.ID).Error
 }
 
 // changeAccess stores a decision and updates the open screens of both members.
@@ -87,6 +86,7 @@ func storeAccess(tx *gorm.DB, pair privacy.Pair, state apitypes.PhotoAccessState
 		Source:      source,
 		IsRequested: pair.Viewer.HasRequestedPhotos,
 		WasGranted:  pair.Viewer.WasGrantedPhotos || state == apitypes.PhotoAccessStateGranted,
+		WasDenied:   pair.Viewer.WasDeniedPhotos || state == apitypes.PhotoAccessStateDenied,
 		UpdatedAt:   pair.Now,
 	}).Error
 }

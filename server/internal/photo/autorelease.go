@@ -33,7 +33,7 @@ func IsAwaitingMessages(pair privacy.Pair) bool {
 // canAutoRelease is false once the owner has decided, so a rule never overrides a denial or a revocation.
 func canAutoRelease(pair privacy.Pair, rule apitypes.AutoRelease) bool {
 	isUndecided := pair.Viewer.PhotoAccess == "" || pair.Viewer.PhotoAccess == apitypes.PhotoAccessStatePending
-	return pair.Owner.Settings.AutoRelease == rule && isUndecided
+	return pair.Owner.Settings.AutoRelease == rule && isUndecided && !pair.Viewer.WasDeniedPhotos
 }
 
 func releaseWhere(tx *gorm.DB, pair privacy.Pair, batch *events.Batch, isDue func(privacy.Pair) bool) error {

@@ -47,7 +47,8 @@ func (p Pair) IsShielded() bool {
 // has disappeared, but only on a history that the viewer already knows, so the answer discloses nothing.
 func (p Pair) CanReport() bool {
 	hasViewerActed := p.Viewer.HasLiked || p.Viewer.HasPassed || p.Viewer.HasBlocked || p.Reverse().hasOwnerMadeContact()
-	return p.Owner.ID != uuid.Nil && !p.IsSelf() && (p.CanViewProfile() || p.CanOpenConversation() || hasViewerActed)
+	hasReceivedRequest := p.Owner.MessageRequest != "" && !p.IsShielded()
+	return p.Owner.ID != uuid.Nil && !p.IsSelf() && (p.CanViewProfile() || p.CanOpenConversation() || hasViewerActed || hasReceivedRequest)
 }
 
 // CheckCanBrowse fails unless the member is visible, so nobody looks at strangers without being listed.
