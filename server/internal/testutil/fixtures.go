@@ -63,7 +63,13 @@ func (s *Server) SignIn(t require.TestingT, address string) apitypes.SignInResul
 	return Decode[apitypes.SignInResult](t, s.Guest.Call(t, "verifyCode", JSON{"identifier": address, "code": s.RequestCode(t, address)}))
 }
 
-// CreateAccount returns a member who has signed up and has no profile.
+// SignUp creates an account through the sign-in operations.
+func (s *Server) SignUp(t require.TestingT, address string) *User {
+	input := NewAccountInput(*s.SignIn(t, address).SignUpToken)
+	return s.NewUser(Decode[apitypes.Tokens](t, s.Guest.Call(t, "createAccount", input)), address)
+}
+
+// CreateAccount returns a member who has no profile yet.
 func (s *Server) CreateAccount(t require.TestingT, email string) *User {
 	user := model.User{ID: uuid.New(), Role: apitypes.RoleMember, Locale: apitypes.LocaleEn, BirthDate: new(StartTime.AddDate(-30, 0, 0))}
 	require.NoError(t, s.Services.Auth.CreateUser(context.Background(), user, identifier.Identifier{Kind: apitypes.IdentifierKindEmail, Value: email}))
@@ -74,6 +80,16 @@ func (s *Server) CreateAccount(t require.TestingT, email string) *User {
 // who is interested in every gender. edits change the profile before it is stored.
 func (s *Server) CreateMember(t require.TestingT, edits ...func(*model.Profile)) *User {
 	return s.CreateMemberWithEmail(t, NewEmail(), edits...)
+}
+
+// CreateMembers returns count results of CreateMember.
+func (s *Server) CreateMembers(t require.TestingT, count int) []*User {
+	return RunConcurrently(count, func(int) *User { return s.CreateMember(t) })
+}
+
+// RemovePosition is an edit for CreateMember: a typed town and no coordinates.
+func RemovePosition(row *model.Profile) {
+	row.Location = model.Location{City: "Siruvilan", Country: "LK"}
 }
 
 // CreateMemberWithEmail is CreateMember for a given address.

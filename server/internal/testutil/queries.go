@@ -10,6 +10,8 @@ import (
 
 	"kurinji/server/internal/apitypes"
 	"kurinji/server/internal/lists"
+	"kurinji/server/internal/model"
+	"kurinji/server/internal/stafflog"
 )
 
 // GetMe returns the user's account.
@@ -61,6 +63,19 @@ func (u *User) ListLikes(t require.TestingT) []apitypes.ReceivedLike {
 // ListBlocks returns the first page of blocks.
 func (u *User) ListBlocks(t require.TestingT) []apitypes.Block {
 	return Decode[apitypes.BlockPage](t, u.Call(t, "listBlocks")).Items
+}
+
+// ListDenylist returns the first page of denylist entries.
+func (u *User) ListDenylist(t require.TestingT) []apitypes.DenylistEntry {
+	return Decode[apitypes.DenylistPage](t, u.Call(t, "listDenylistEntries")).Items
+}
+
+// ListLoggedActions returns what the staff log holds of the user's work since their appointment.
+func (u *User) ListLoggedActions(t require.TestingT) []string {
+	var actions []string
+	entries := u.server.DB.Model(&model.StaffLogEntry{}).Where("staff_id = ? AND action <> ?", u.ID, stafflog.ActionGrantRole)
+	require.NoError(t, entries.Pluck("action", &actions).Error)
+	return actions
 }
 
 // ListRequests returns the first page of pending message requests.

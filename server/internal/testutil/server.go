@@ -25,11 +25,6 @@ import (
 // Day is 24 hours.
 const Day = 24 * time.Hour
 
-const (
-	waitTimeout  = 30 * time.Second
-	pollInterval = 20 * time.Millisecond
-)
-
 // StartTime is the time of a new server's clock.
 var StartTime = time.Date(2030, time.June, 15, 12, 0, 0, 0, time.UTC)
 
@@ -126,27 +121,6 @@ func (s *Server) NewApp(t *testing.T) *app.App {
 	// Closing a connection that a test has cut reports an error.
 	t.Cleanup(func() { _ = instance.Close() })
 	return instance
-}
-
-// RunRetention does the periodic work that is due on the server's clock.
-func (s *Server) RunRetention(t require.TestingT) {
-	require.NoError(t, s.Retention.RunOnce(context.Background()))
-}
-
-// WaitUntil polls isDone, and fails the test after a generous timeout.
-func WaitUntil(t require.TestingT, description string, isDone func() bool) {
-	for deadline := time.Now().Add(waitTimeout); !isDone(); time.Sleep(pollInterval) {
-		require.True(t, time.Now().Before(deadline), "timed out waiting until %s", description)
-	}
-}
-
-// RunConcurrently calls run with each index below count at the same time, and waits for all calls.
-func RunConcurrently(count int, run func(index int)) {
-	var calls sync.WaitGroup
-	for index := range count {
-		calls.Go(func() { run(index) })
-	}
-	calls.Wait()
 }
 
 func (s *Server) startInstance(t *testing.T) *Instance {
