@@ -66,6 +66,11 @@ func runServer(ctx context.Context) error {
 	if instance.Redis.Ping(ctx).Err() != nil {
 		return fmt.Errorf("cannot connect to Redis at %s: start it, or set REDIS_URL", instance.Redis.Options().Addr)
 	}
+	if *isReset {
+		if err := localenv.DeleteRedisKeys(ctx, instance.Redis, settings.RedisNamespace); err != nil {
+			return err
+		}
+	}
 	if err := seed.RunIfEmpty(ctx, settings, dependencies); err != nil {
 		return fmt.Errorf("seed the database: %w", err)
 	}
