@@ -61,7 +61,7 @@ func (c Config) validate() error {
 	problems := []error{
 		checkThat(len(c.TokenSecret) >= minSecretBytes, "TOKEN_SECRET must have at least %d bytes", minSecretBytes),
 		checkThat(len(c.DataSecret) >= minSecretBytes, "DATA_SECRET must have at least %d bytes", minSecretBytes),
-		checkThat(filepath.Clean(c.PhotoStorage) != filepath.Clean(c.SelfieStorage), "SELFIE_STORAGE must differ from PHOTO_STORAGE"),
+		checkThat(!isWithin(c.SelfieStorage, c.PhotoStorage), "SELFIE_STORAGE must be outside PHOTO_STORAGE, which is backed up"),
 		checkThat(!usesS3 || isSecureURL(c.S3.Endpoint), "S3_ENDPOINT must be an HTTPS or loopback URL"),
 		checkThat(!usesS3 || c.S3.AccessKeyID != "" && c.S3.SecretAccessKey != "", "S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY must be set"),
 		checkThat(isEmailAddress(c.ContactEmail), "CONTACT_EMAIL must be an email address"),
@@ -69,7 +69,7 @@ func (c Config) validate() error {
 		checkThat(c.RequestsPerSecond > 0 && c.HourlyCodesPerAddress > 0, "REQUESTS_PER_SECOND and HOURLY_CODES_PER_ADDRESS must be positive"),
 	}
 	for _, origin := range c.WebOrigins {
-		problems = append(problems, checkThat(origin == "*" || isSecureURL(origin), "WEB_ORIGINS entry %q must be an HTTPS or loopback origin", origin))
+		problems = append(problems, checkThat(origin == "*" || isSecureOrigin(origin), "WEB_ORIGINS entry %q must be an HTTPS or loopback origin, with no path", origin))
 	}
 	return errors.Join(problems...)
 }
@@ -84,6 +84,16 @@ func checkThat(isValid bool, format string, values ...any) error {
 func isEmailAddress(value string) bool {
 	_, err := mail.ParseAddress(value)
 	return err == nil
+}
+
+func isWithin(location, parent string) bool {
+	relativePath, err := filepath.Rel(parent, location)
+	return err == nil && filepath.IsLocal(relativePath)
+}
+
+// isSecureOrigin refuses even a trailing slash, with which no browser's Origin header would match.
+func isSecureOrigin(value string) bool {
+	return isSecureURL(value) && strings.Count(value, "/") == 2
 }
 
 // isSecureURL reports whether data sent to value stays encrypted or on this machine.

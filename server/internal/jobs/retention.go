@@ -21,7 +21,9 @@ import (
 
 const (
 	retentionInterval = 5 * time.Minute
-	retentionLockID   = 1
+	// retentionTimeout keeps a stalled call from holding the lock until a selfie has outlived its hour.
+	retentionTimeout = 20 * time.Minute
+	retentionLockID  = 1
 )
 
 // Retention does all time-driven work from PostgreSQL alone, so its promises hold when Redis loses a task.
@@ -53,6 +55,8 @@ func (r *Retention) Run(ctx context.Context) {
 
 // RunOnce does everything that is due, unless another instance is doing so. A failed step does not stop the others.
 func (r *Retention) RunOnce(ctx context.Context) error {
+	ctx, cancel := context.WithTimeout(ctx, retentionTimeout)
+	defer cancel()
 	db := r.DB.WithContext(ctx)
 	return db.Transaction(func(lockHolder *gorm.DB) error {
 		var hasLock bool
@@ -78,6 +82,8 @@ func (r *Retention) GetOldestOverdueAge(ctx context.Context) (time.Duration, err
 	err := r.DB.WithContext(ctx).Raw(`SELECT LEAST(
 		?::timestamptz,
 		(SELECT min(due_at) FROM storage_deletions),
-		(SELECT min(deleted_at) FROM users) + make_interval(secs => ?))`, now, account.PurgeDelay.Seconds()).Find(&oldestDueAt).Error
+		(SELECT min(created_at) FROM verifications WHERE state = 'submitted') + make_interval(secs => ?),
+		(SELECT min(deleted_at) FROM users) + make_interval(secs => ?))`,
+		now, verification.UnreviewedRetention.Seconds(), account.PurgeDelay.Seconds()).Find(&oldestDueAt).Error
 	return now.Sub(oldestDueAt), err
 }

@@ -22,7 +22,8 @@ import (
 	"kurinji/server/internal/tasks"
 )
 
-const unreviewedRetention = 7 * 24 * time.Hour
+// UnreviewedRetention is how long a selfie waits for a reviewer before it is deleted.
+const UnreviewedRetention = 7 * 24 * time.Hour
 
 var submissionQuota = ratelimit.Quota{Name: "verification", Limit: 3, ErrorCode: apitypes.ErrorCodeVerificationLimit}
 
@@ -67,7 +68,7 @@ func (s *Service) GetStatus(ctx context.Context, userID uuid.UUID) (apitypes.Ver
 // ExpireUnreviewed deletes the selfies that nobody has reviewed within a week.
 func (s *Service) ExpireUnreviewed(ctx context.Context) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		return s.expireWhere(tx, "created_at <= ?", s.Clock.Now().Add(-unreviewedRetention))
+		return s.expireWhere(tx, "created_at <= ?", s.Clock.Now().Add(-UnreviewedRetention))
 	})
 }
 

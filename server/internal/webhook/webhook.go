@@ -13,6 +13,9 @@ import (
 
 const requestTimeout = 8 * time.Second
 
+// A redirect could resend a sign-in code without TLS, or turn the POST into a GET that seems to succeed.
+var httpClient = &http.Client{CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse }}
+
 // Client posts to one URL, with Secret as a bearer token.
 type Client struct {
 	URL    string
@@ -34,7 +37,7 @@ func (c Client) Post(ctx context.Context, payload any) error {
 	request.Header.Set("Content-Type", "application/json")
 	request.Header.Set("Authorization", "Bearer "+c.Secret)
 
-	response, err := http.DefaultClient.Do(request)
+	response, err := httpClient.Do(request)
 	if err != nil {
 		// The outer error quotes the URL, which can hold a credential.
 		return fmt.Errorf("post to webhook: %w", errors.Unwrap(err))
