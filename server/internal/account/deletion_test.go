@@ -66,8 +66,7 @@ var signUpDelays = map[string]time.Duration{"before the purge": 0, "after the pu
 
 func deleteAndWait(t require.TestingT, server *testutil.Server, member *testutil.User, delay time.Duration) {
 	member.MustCall(t, "deleteAccount")
-	server.Clock.Advance(delay)
-	server.RunRetention(t)
+	server.RunRetentionAfter(t, delay)
 }
 
 func TestBlockCarriesOverToTheNewAccount(t *testing.T) {

@@ -51,7 +51,8 @@ func TestCodeAndIdentifierAreStoredOnlyAsHashes(t *testing.T) {
 		assert.Empty(t, server.ListTablesContaining(t, hex.EncodeToString([]byte(secret))))
 		assert.Empty(t, server.ListTablesContaining(t, testutil.HashContact(secret)))
 	}
-	assert.NotContains(t, strings.Join(server.ListRedisKeys(t), " "), email)
+	require.NotEmpty(t, server.ListRedisKeys(t))
+	assert.NotRegexp(t, email, server.ListRedisKeys(t))
 }
 
 func TestCodeWorksOnce(t *testing.T) {

@@ -25,9 +25,14 @@ func (u *User) VerifyPhone(t require.TestingT, phone string) {
 	u.MustCall(t, "verifyIdentifier", JSON{"identifier": phone, "code": u.server.RequestCode(t, phone)})
 }
 
+// GetLatitudeNorthOfChennai returns the latitude at a distance from Chennai along its meridian.
+func GetLatitudeNorthOfChennai(distanceKm float64) float64 {
+	return Chennai.Latitude + distanceKm/kmPerDegreeOfLatitude
+}
+
 // MoveNorthOfChennai sets the member's coordinates, and leaves their city as it is.
 func (u *User) MoveNorthOfChennai(t require.TestingT, distanceKm float64) {
-	u.MustCall(t, "updateLocation", JSON{"latitude": Chennai.Latitude + distanceKm/kmPerDegreeOfLatitude, "longitude": Chennai.Longitude})
+	u.MustCall(t, "updateLocation", JSON{"latitude": GetLatitudeNorthOfChennai(distanceKm), "longitude": Chennai.Longitude})
 }
 
 // AddToDenylist hides the member from the holder of a normalised email address or phone number.

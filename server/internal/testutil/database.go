@@ -11,6 +11,7 @@ import (
 	"github.com/peterldowns/pgtestdb"
 	"github.com/peterldowns/pgtestdb/migrators/common"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"kurinji/server/dev/localenv"
 	"kurinji/server/internal/database"
@@ -27,6 +28,15 @@ func CreateDatabase(t *testing.T) string {
 func CreateEmptyDatabase(t *testing.T) string {
 	t.Helper()
 	return createDatabase(t, pgtestdb.NoopMigrator{})
+}
+
+// OpenDatabase returns a connection pool that closes with the test.
+func OpenDatabase(t *testing.T, databaseURL string) *gorm.DB {
+	t.Helper()
+	db, err := database.Open(databaseURL, 2, nil)
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, database.Close(db)) })
+	return db
 }
 
 // CountRows returns the number of rows in table.

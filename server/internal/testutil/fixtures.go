@@ -52,6 +52,15 @@ func NewAccountInput(signUpToken string) JSON {
 	return JSON{"signUpToken": signUpToken, "birthDate": "2000-01-01", "acceptsTerms": true, "consentsToSensitiveData": true}
 }
 
+// NewDenylistInput returns a body for addDenylistEntries with entryCount different contacts.
+func NewDenylistInput(entryCount int) JSON {
+	var entries []JSON
+	for range entryCount {
+		entries = append(entries, JSON{"label": "Relative", "hashes": []string{HashContact(NewEmail())}})
+	}
+	return JSON{"entries": entries}
+}
+
 // RequestCode returns the one-time code that the server sends to an email address or phone number.
 func (s *Server) RequestCode(t require.TestingT, address string) string {
 	delivery := Decode[apitypes.CodeDelivery](t, s.Guest.Call(t, "requestCode", JSON{"identifier": address}))

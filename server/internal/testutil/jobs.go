@@ -3,6 +3,7 @@ package testutil
 import (
 	"context"
 	"slices"
+	"time"
 
 	"github.com/hibiken/asynq"
 	"github.com/stretchr/testify/require"
@@ -13,6 +14,12 @@ import (
 // RunRetention does the periodic work that is due on the server's clock.
 func (s *Server) RunRetention(t require.TestingT) {
 	require.NoError(t, s.Retention.RunOnce(context.Background()))
+}
+
+// RunRetentionAfter advances the clock by delay, and then calls RunRetention.
+func (s *Server) RunRetentionAfter(t require.TestingT, delay time.Duration) {
+	s.Clock.Advance(delay)
+	s.RunRetention(t)
 }
 
 // WaitForTasks waits until every enqueued task has finished. At least one must have been enqueued.

@@ -19,19 +19,16 @@ func init() {
 func (s *Server) ListRedisKeys(t require.TestingT) []string {
 	client := connectToRedis(t)
 	defer client.Close()
-	keys, err := client.Keys(context.Background(), "*"+s.variables["REDIS_NAMESPACE"]+"*").Result()
+	keys, err := localenv.ListRedisKeys(context.Background(), client, s.variables["REDIS_NAMESPACE"])
 	require.NoError(t, err)
 	return keys
 }
 
-// DeleteRedisKeys empties the server's namespace, and leaves the rest of Redis alone.
+// DeleteRedisKeys empties the server's namespace.
 func (s *Server) DeleteRedisKeys(t require.TestingT) {
 	client := connectToRedis(t)
 	defer client.Close()
-	for _, key := range s.ListRedisKeys(t) {
-		require.NoError(t, client.Del(context.Background(), key).Err())
-	}
-	require.NoError(t, client.SRem(context.Background(), "asynq:queues", s.variables["REDIS_NAMESPACE"]).Err())
+	require.NoError(t, localenv.DeleteRedisKeys(context.Background(), client, s.variables["REDIS_NAMESPACE"]))
 }
 
 // WaitForSubscribers waits until instanceCount instances listen for each other's events.

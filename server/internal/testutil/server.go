@@ -83,6 +83,7 @@ func NewServer(t *testing.T, options ...Option) *Server {
 			"REDIS_URL":                localenv.GetRedisURL(),
 			"REDIS_NAMESPACE":          "test-" + rand.Text(),
 			"REQUESTS_PER_SECOND":      "100000",
+			"LISTEN_ADDRESS":           "127.0.0.1:0",
 		},
 	}
 	server.dependencies = app.Dependencies{
