@@ -1,4 +1,27 @@
 -- +goose Up
+-- Gives each value that Discover filters on one of 63 bits. No value may occur in two enumerations.
+-- The order, from common to rare, affects only speed.
+-- +goose StatementBegin
+CREATE FUNCTION encode_traits(traits text[]) RETURNS bigint LANGUAGE plpgsql IMMUTABLE AS $$
+DECLARE
+    known_traits CONSTANT text[] := '{
+        woman, man, ta, en, marriage, hindu, fluent, non_vegetarian, same_country, chennai,
+        long_term, open, conversational, vegetarian, anywhere, staying, undecided, jaffna, south, kongu,
+        delta, christian, understands, learning, eggetarian, muslim, halal, te, hi, si,
+        fr, ml, ms, kn, malaysia, colombo, singapore, nonbinary, none, pescatarian,
+        elsewhere, east, puducherry, vanni, hill_country, vegan, spiritual, other, de, ar,
+        buddhist, jain, no, es, ur, zh, it, nl, da, sv
+    }';
+    trait text;
+    bits bigint := 0;
+BEGIN
+    FOREACH trait IN ARRAY traits LOOP
+        bits := bits | COALESCE(1::bigint << (array_position(known_traits, trait) - 1), 0);
+    END LOOP;
+    RETURN bits;
+END $$;
+-- +goose StatementEnd
+
 CREATE TABLE profiles (
     user_id            uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
     activity_rank      bigint NOT NULL,
@@ -35,25 +58,18 @@ CREATE TABLE profiles (
     height_cm          integer,
     family_values      text NOT NULL,
     about              text NOT NULL,
-    prompts            jsonb NOT NULL
+    prompts            jsonb NOT NULL,
+    trait_bits         bigint GENERATED ALWAYS AS (encode_traits(
+        interested_in || languages || heritage_regions || ARRAY[intent, religion, tamil_fluency, diet, relocation])) STORED
 );
 
--- Discover reads candidates from these two indexes alone, in activity order.
-CREATE INDEX profiles_by_activity ON profiles (gender, activity_rank, user_id)
-    INCLUDE (birth_date, verified, interested_in, country, city_id, intent, languages, heritage_regions,
-        religion, diet, marriage_timeline, family_involvement, tamil_fluency, relocation)
-    WHERE is_published;
-CREATE INDEX profiles_by_cell ON profiles (grid_cell, gender, activity_rank, user_id)
-    INCLUDE (position_x, position_y, position_z, birth_date, verified, interested_in, country, city_id, intent,
-        languages, heritage_regions, religion, diet, marriage_timeline, family_involvement, tamil_fluency, relocation)
-    WHERE is_published;
-
--- For filters so rare that a scan in activity order would read most of the table.
-CREATE INDEX profiles_by_age ON profiles (gender, birth_date, intent, verified, country) WHERE is_published;
-CREATE INDEX profiles_by_city ON profiles (city_id, gender) WHERE is_published;
-CREATE INDEX profiles_by_country ON profiles (country, gender) WHERE is_published;
-CREATE INDEX profiles_by_details ON profiles (gender, religion, diet, tamil_fluency, relocation) WHERE is_published;
-CREATE INDEX profiles_by_arrays ON profiles USING gin (languages, heritage_regions, interested_in) WHERE is_published;
+-- Discover applies every filter within one of these indexes, in activity order. The filter columns are keys,
+-- which PostgreSQL tests without leaving the page, so a filter that nobody passes can afford to read every entry.
+CREATE INDEX profiles_by_activity
+    ON profiles (gender, activity_rank, user_id, trait_bits, birth_date, city_id, verified, country) WHERE is_published;
+CREATE INDEX profiles_by_cell
+    ON profiles (grid_cell, gender, activity_rank, user_id, trait_bits, birth_date, city_id, verified, country)
+    INCLUDE (position_x, position_y, position_z) WHERE is_published;
 
 CREATE TABLE photos (
     id          uuid PRIMARY KEY,
@@ -67,6 +83,7 @@ CREATE TABLE photos (
     created_at  timestamptz NOT NULL,
     UNIQUE (user_id, client_id)
 );
+CREATE INDEX photos_listed ON photos (user_id) WHERE visibility <> 'private_approval';
 
 -- A stored object is listed here until it is gone, so a failed delete is repeated.
 CREATE TABLE storage_deletions (
@@ -118,3 +135,4 @@ CREATE INDEX denylist_hashes_entry ON denylist_hashes (entry_id);
 
 -- +goose Down
 DROP TABLE denylist_hashes, denylist_entries, contact_hashes, privacy_settings, storage_deletions, photos, profiles;
+DROP FUNCTION encode_traits;

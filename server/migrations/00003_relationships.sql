@@ -41,7 +41,7 @@ CREATE TABLE conversations (
     UNIQUE (a_user_id, b_user_id),
     CHECK (a_user_id < b_user_id)
 ) WITH (fillfactor = 80);
-CREATE INDEX conversations_b_user ON conversations (b_user_id);
+CREATE INDEX conversations_b_user ON conversations (b_user_id, a_user_id);
 
 CREATE TABLE messages (
     conversation_id uuid NOT NULL REFERENCES conversations ON DELETE CASCADE,
@@ -66,7 +66,8 @@ CREATE TABLE message_requests (
     created_at timestamptz NOT NULL,
     UNIQUE (from_id, to_id)
 );
-CREATE INDEX message_requests_received ON message_requests (to_id, state, created_at, id);
+CREATE INDEX message_requests_recipient ON message_requests (to_id, from_id);
+CREATE INDEX message_requests_pending ON message_requests (to_id, created_at, id) WHERE state = 'pending';
 
 CREATE TABLE photo_accesses (
     owner_id     uuid NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -38,20 +38,27 @@ func (s search) applyFilters(query *gorm.DB) *gorm.DB {
 	if filters.VerifiedOnly != nil && *filters.VerifiedOnly {
 		query = query.Where("verified")
 	}
-	query = applyListFilter(query, "languages && ?", filters.Languages)
-	query = applyListFilter(query, "heritage_regions && ?", filters.HeritageRegions)
-	query = applyListFilter(query, "intent = ANY (?)", filters.Intents)
-	query = applyListFilter(query, "religion = ANY (?)", filters.Religions)
-	query = applyListFilter(query, "tamil_fluency = ANY (?)", filters.TamilFluencies)
-	query = applyListFilter(query, "diet = ANY (?)", filters.Diets)
-	return applyListFilter(query, "relocation = ANY (?)", filters.Relocations)
+	query = requireAnyTrait(query, filters.Languages)
+	query = requireAnyTrait(query, filters.HeritageRegions)
+	query = requireAnyTrait(query, filters.Religions)
+	query = requireAnyTrait(query, filters.Diets)
+	query = requireAnyTrait(query, filters.TamilFluencies)
+	query = requireAnyTrait(query, filters.Relocations)
+	query = requireAnyTrait(query, filters.Intents)
+	// Among a profile's traits, a gender is one that the member is interested in.
+	return requireAnyTrait(query, &[]apitypes.Gender{s.viewer.Gender})
 }
 
-func applyListFilter[Value ~string](query *gorm.DB, condition string, values *[]Value) *gorm.DB {
+// requireAnyTrait keeps the profiles that have one of values. The comparison with the lowest of their bits
+// is redundant, but an index can test it, and for a rare value it discards nearly everyone.
+func requireAnyTrait[Value ~string](query *gorm.DB, values *[]Value) *gorm.DB {
 	if values == nil {
 		return query
 	}
-	return query.Where(condition, model.TextArray[Value](*values))
+	traits := model.TextArray[Value](*values)
+	return query.
+		Where("trait_bits & (SELECT encode_traits(?::text[])) <> 0", traits).
+		Where("trait_bits >= (SELECT bits & -bits FROM encode_traits(?::text[]) bits)", traits)
 }
 
 // getLatestBirthDate returns the date of birth of the youngest person who is age years old.

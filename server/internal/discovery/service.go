@@ -22,7 +22,7 @@ import (
 
 const (
 	pageSize       = pagination.DefaultPageSize
-	checkBatchSize = 40
+	checkBatchSize = 28
 	// maxWindowCount bounds one request when nearly everyone is hidden. The app follows the cursor from there.
 	maxWindowCount = 3
 )

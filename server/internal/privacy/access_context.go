@@ -11,6 +11,7 @@ import (
 	"kurinji/server/internal/apitypes"
 	"kurinji/server/internal/apperror"
 	"kurinji/server/internal/billing"
+	"kurinji/server/internal/database"
 )
 
 // AccessContext maps an owner's id to the Pair of one viewer with that owner. The viewer is among the owners.
@@ -85,8 +86,8 @@ func (s *Service) LoadConversationPartners(db *gorm.DB, ownerID uuid.UUID) ([]Pa
 }
 
 func (s *Service) runAccessQuery(db *gorm.DB, viewerID uuid.UUID, memberIDs any) (AccessContext, error) {
-	var rows []accessRow
-	if err := db.Raw(accessQuery, viewerID, memberIDs).Find(&rows).Error; err != nil {
+	rows, err := database.ScanRows[accessRow](db.Raw(accessQuery, viewerID, memberIDs))
+	if err != nil {
 		return nil, err
 	}
 	now := s.Clock.Now()

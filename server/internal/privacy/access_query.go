@@ -49,6 +49,7 @@ var accessQuery = `
 	WHERE viewer.id = ? AND owner.id = ANY (?)`
 
 // buildActionsJoin selects the Actions of the table alias actor about the table alias other.
+// The denylist gets one probe for each hash, because with IN, PostgreSQL reads the whole list.
 func buildActionsJoin(actor, other string) string {
 	return strings.NewReplacer("{actor}", actor, "{other}", other).Replace(`
 	CROSS JOIN LATERAL (
@@ -58,8 +59,9 @@ func buildActionsJoin(actor, other string) string {
 			access.was_denied AS {actor}_was_denied_photos,
 			(SELECT state FROM message_requests WHERE from_id = {actor}.id AND to_id = {other}.id) AS {actor}_message_request,
 			(SELECT true FROM contact_hashes WHERE user_id = {actor}.id AND hash = {other}.phone_hash) AS {actor}_has_in_contacts,
-			(SELECT true FROM denylist_hashes
-				WHERE user_id = {actor}.id AND hash IN ({other}.email_hash, {other}.phone_hash) LIMIT 1) AS {actor}_has_denylisted,
+			(SELECT true FROM denylist_hashes WHERE user_id = {actor}.id AND hash = {other}.email_hash
+				UNION ALL
+				SELECT true FROM denylist_hashes WHERE user_id = {actor}.id AND hash = {other}.phone_hash LIMIT 1) AS {actor}_has_denylisted,
 			(SELECT true FROM blocks WHERE blocker_id = {actor}.id AND blocked_id = {other}.id
 				UNION ALL
 				SELECT true FROM carried_blocks
