@@ -1,0 +1,55 @@
+import { clearImageCaches } from '@/services/images';
+
+import { api } from '.';
+import type { AppThunk } from '../types';
+import type { Conversation, PresenceEvent } from './generated';
+import { listItems } from './lists';
+
+function updateConversationsWith(userId: string, update: (conversation: Conversation) => void): AppThunk {
+  const updateIfMatching = (conversation: Conversation): void => {
+    if (conversation.member?.userId === userId) update(conversation);
+  };
+  return (dispatch, getState) => {
+    for (const section of api.util.selectCachedArgsForQuery(getState(), 'conversations')) {
+      dispatch(
+        api.util.updateQueryData('conversations', section, (data) =>
+          listItems(data).forEach(updateIfMatching),
+        ),
+      );
+    }
+    for (const argument of api.util.selectCachedArgsForQuery(getState(), 'getConversation')) {
+      dispatch(api.util.updateQueryData('getConversation', argument, updateIfMatching));
+    }
+  };
+}
+
+export function cachePresence({ userId, presence }: PresenceEvent): AppThunk {
+  return (dispatch) => {
+    dispatch(updateConversationsWith(userId, (conversation) => (conversation.presence = presence)));
+    dispatch(api.util.updateQueryData('findMember', userId, (member) => member && { ...member, presence }));
+  };
+}
+
+/** Drops a member's profile and images at once, without waiting for a refetch that could fail. */
+export function evictMember(userId: string): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(api.util.updateQueryData('findMember', userId, () => null));
+    for (const filters of api.util.selectCachedArgsForQuery(getState(), 'discover')) {
+      dispatch(
+        api.util.updateQueryData('discover', filters, ({ pages }) => {
+          pages.forEach((page) => (page.items = page.items.filter((profile) => profile.userId !== userId)));
+        }),
+      );
+    }
+    dispatch(
+      updateConversationsWith(
+        userId,
+        (conversation) => (conversation.member = conversation.presence = undefined),
+      ),
+    );
+    dispatch(
+      api.util.invalidateTags(['ConversationList', 'MessageRequests', 'Likes', 'PhotoAccess', 'Counts']),
+    );
+    void clearImageCaches();
+  };
+}
