@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { BareInput } from '@/components/ui/BareInput';
+import { layout, Row } from '@/components/ui/Stacks';
+import { RADII } from '@/constants/layout';
+import { useColors } from '@/context/ThemeContext';
+import { convertToPlainText } from '@/utils/text';
+
+export const CODE_LENGTH = 6;
+
+interface CodeInputProps {
+  value: string;
+  hasError: boolean;
+  onChange: (code: string) => void;
+}
+
+/** Six cells drawn over one real input, so that autofill and paste work. */
+export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const idleBorderColor = hasError ? colors.error : colors.border;
+  return (
+    <View>
+      <Row aria-hidden>
+        {Array.from({ length: CODE_LENGTH }, (_, index) => (
+          <View
+            key={index}
+            style={[
+              styles.cell,
+              layout.centered,
+              {
+                backgroundColor: colors.surface1,
+                borderColor: index === value.length ? colors.text : idleBorderColor,
+              },
+            ]}
+          >
+            <AppText variant="title">{value[index] ?? ''}</AppText>
+          </View>
+        ))}
+      </Row>
+      <BareInput
+        aria-label={t('auth.code.label')}
+        value={value}
+        onChangeText={(text) => onChange(convertToPlainText(text).replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        caretHidden
+        autoFocus
+        style={[StyleSheet.absoluteFill, styles.input]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flex: 1, minHeight: 60, borderWidth: 1.5, borderRadius: RADII.slot, borderCurve: 'continuous' },
+  // iOS sends no touches, and so no paste menu, to a fully transparent view.
+  input: { opacity: 0.02, fontSize: 1 },
+});
