@@ -1,0 +1,1 @@
+export { PhotoRequestsScreen as default } from '@/components/photos/PhotoRequestsScreen';

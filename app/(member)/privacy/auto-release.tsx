@@ -1,0 +1,1 @@
+export { AutoReleaseScreen as default } from '@/components/privacy/AutoReleaseScreen';

@@ -1,0 +1,1 @@
+export { GeoShieldScreen as default } from '@/components/privacy/GeoShieldScreen';

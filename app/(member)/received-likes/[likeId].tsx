@@ -1,0 +1,1 @@
+export { MaskedLikeScreen as default } from '@/components/likes/MaskedLikeScreen';

@@ -1,0 +1,1 @@
+export { ContactRuleScreen as default } from '@/components/privacy/ContactRuleScreen';

@@ -1,0 +1,1 @@
+export { DenylistScreen as default } from '@/components/privacy/denylist/DenylistScreen';
