@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 
 	"github.com/redis/go-redis/v9"
 )
@@ -18,9 +19,7 @@ func ListRedisKeys(ctx context.Context, client *redis.Client, namespace string) 
 	var keys []string
 	for _, format := range keyPatternFormats {
 		iterator := client.Scan(ctx, 0, fmt.Sprintf(format, namespace), scanBatchSize).Iterator()
-		for iterator.Next(ctx) {
-			keys = append(keys, iterator.Val())
-		}
+		keys = slices.AppendSeq(keys, iterator.Vals(ctx))
 		if err := iterator.Err(); err != nil {
 			return nil, err
 		}

@@ -41,7 +41,7 @@ func TestRefusedMessageIsAnsweredWithItsClientIDAndCause(t *testing.T) {
 	sender, _, conversationID := testutil.NewServer(t).CreateMatch(t)
 	socket := sender.OpenSocket(t)
 	for body, expected := range map[string]apitypes.ErrorCode{
-		"": "required", " \n\u200b\u200d": "required", "a\x00b": "invalid_value", strings.Repeat("அ", 2001): "too_long",
+		"": "required", "\u200b \n\u200d": "required", "a\x00b": "invalid_value", strings.Repeat("அ", 2001): "too_long",
 	} {
 		event := testutil.NewMessageEvent(conversationID, body)
 

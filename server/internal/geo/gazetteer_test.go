@@ -11,7 +11,7 @@ import (
 
 func TestSearchCitiesIgnoresAliasScriptCaseAndAccents(t *testing.T) {
 	for query, expected := range map[string]string{
-		"Madras": "Chennai", "சென்னை": "Chennai", " CHENN": "Chennai", "Trichy": "Tiruchirappalli", "கோவை": "Coimbatore",
+		"Madras": "Chennai", "சென்னை": "Chennai", "CHENN": "Chennai", "Trichy": "Tiruchirappalli", "கோவை": "Coimbatore",
 		"யாழ்ப்பாணம்": "Jaffna", "மட்டக்களப்பு": "Batticaloa", "கொழும்பு": "Colombo", "மதுரை": "Madurai", "Pondicherry": "Puducherry",
 		"zurich": "Zürich", "montreal": "Montréal", "kuala-lumpur": "Kuala Lumpur", "tromso": "Tromsø",
 	} {

@@ -94,7 +94,8 @@ func TestSendMailDeliversTamilTextOverTLS(t *testing.T) {
 	subject, subjectErr := new(mime.WordDecoder).DecodeHeader(email.Header.Get("Subject"))
 	body, bodyErr := io.ReadAll(quotedprintable.NewReader(email.Body))
 	require.NoError(t, errors.Join(subjectErr, bodyErr))
-	assert.Equal(t, message, mail.Message{To: strings.Trim(email.Header.Get("To"), "<>"), Subject: subject, Body: strings.TrimSpace(string(body))})
+	actual := mail.Message{To: strings.Trim(email.Header.Get("To"), "<>"), Subject: subject, Body: strings.TrimSpace(string(body))}
+	assert.Equal(t, message, actual)
 }
 
 func TestSendMailRefusesAServerWithoutTLS(t *testing.T) {
