@@ -1,7 +1,7 @@
 import type { DiscoverPage } from '@/store/api/generated';
-import type { Filters } from '@/store/slices/discover';
 
 import type { AppPage } from '../support/AppPage';
+import { getFilterState } from '../support/fixtures';
 import { createMember } from '../support/members';
 import { getDemoAccount } from './demoLogins';
 import { LONG_MEMBER } from './longProfile';
@@ -9,10 +9,6 @@ import { captureScreens, captureStates, getNetworkStates, type Scene } from './s
 
 const DISCOVER: Scene = { demo: 'senthuran', path: '/discover' };
 const LIKES: Scene = { demo: 'yalini', path: '/likes' };
-
-function getFilterState(filters: Filters): Scene['storedState'] {
-  return { discover: { filters, answeredIds: [] } };
-}
 
 function getMemberScene(name: string, act?: Scene['act']): Scene {
   return {

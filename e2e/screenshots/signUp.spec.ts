@@ -3,6 +3,7 @@ import { ONBOARDING_STEPS } from '@/components/onboarding/steps';
 import { Account, getDemoPhotoPath } from '../support/Account';
 import type { AppPage } from '../support/AppPage';
 import { createMember } from '../support/members';
+import { pickPhotos } from '../support/signUp';
 import { repeatToLength } from './longProfile';
 import { captureScreens, captureStates, type Scene } from './scenes';
 
@@ -32,8 +33,7 @@ async function searchCity(app: AppPage): Promise<void> {
 }
 
 async function pickPhoto(app: AppPage): Promise<void> {
-  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.press('photos.add')]);
-  await chooser.setFiles(getDemoPhotoPath('scene-04'));
+  await pickPhotos(app, getDemoPhotoPath('scene-04'));
 }
 
 captureScreens({

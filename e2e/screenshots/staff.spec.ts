@@ -1,8 +1,8 @@
+import { CONSOLE_BROWSER } from '../support/fixtures';
 import { captureScreens, captureStates, type Scene } from './scenes';
 
-const browser = { viewport: { width: 1280, height: 800 }, deviceScaleFactor: 1 };
-const REVIEWER: Scene = { demo: 'reviewer', browser };
-const MODERATOR: Scene = { demo: 'moderator', browser };
+const REVIEWER: Scene = { demo: 'reviewer', browser: CONSOLE_BROWSER };
+const MODERATOR: Scene = { demo: 'moderator', browser: CONSOLE_BROWSER };
 
 captureScreens({ 'console-reviewer': REVIEWER, 'console-moderator': MODERATOR });
 

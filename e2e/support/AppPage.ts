@@ -60,6 +60,24 @@ export class AppPage {
       .click();
   }
 
+  /** Presses a button of the open dialog. */
+  async confirm(key: ParseKeys): Promise<void> {
+    await this.page
+      .getByRole('alertdialog')
+      .getByRole('button', { name: String(this.t(key)) })
+      .click();
+  }
+
+  async save(): Promise<void> {
+    await this.press('common.save');
+    await this.findText(this.t('common.saved')).waitFor();
+  }
+
+  async sendMessage(text: string): Promise<void> {
+    await this.fill('chat.messageLabel', text);
+    await this.press('chat.send');
+  }
+
   async fill(key: ParseKeys, text: string): Promise<void> {
     await this.findControl('textbox', String(this.t(key))).fill(text);
   }

@@ -7,6 +7,7 @@ import {
 } from '@playwright/test';
 
 import type { Locale, Tokens } from '@/store/api/generated';
+import type { Filters } from '@/store/slices/discover';
 import type { RootState } from '@/store/types';
 
 import type { Account } from './Account';
@@ -74,3 +75,12 @@ export const test = base.extend<{ openApp: (options?: AppOptions) => Promise<App
     expect(pageErrors).toEqual([]);
   },
 });
+
+export const CONSOLE_BROWSER: BrowserContextOptions = {
+  viewport: { width: 1280, height: 800 },
+  deviceScaleFactor: 1,
+};
+
+export function getFilterState(filters: Filters): Partial<RootState> {
+  return { discover: { filters, answeredIds: [] } };
+}
