@@ -53,6 +53,7 @@ CREATE TABLE refresh_tokens (
     created_at  timestamptz NOT NULL
 );
 CREATE INDEX refresh_tokens_session ON refresh_tokens (session_id);
+CREATE INDEX refresh_tokens_created ON refresh_tokens (created_at);
 
 CREATE TABLE carried_suspensions (
     identifier_hash bytea PRIMARY KEY,

@@ -9,7 +9,7 @@ import (
 )
 
 // ScanRows is GORM's Find for a query that returns thousands of values for one request. It maps columns to fields
-// in the same way, but once and not for each row, which takes a third of the time. It does not apply serializers.
+// in the same way, but once and not for each row. It does not apply serializers.
 func ScanRows[Row any](query *gorm.DB) ([]Row, error) {
 	cursor, err := query.Rows()
 	if err != nil {
