@@ -85,7 +85,8 @@ func (s *Service) buildArchive(files map[string][]byte) ([]byte, error) {
 	var buffer bytes.Buffer
 	archive := zip.NewWriter(&buffer)
 	for _, name := range slices.Sorted(maps.Keys(files)) {
-		file, err := archive.CreateHeader(&zip.FileHeader{Name: name, Method: zip.Deflate, Modified: s.Clock.Now()})
+		// The archive is mostly JPEG files, which Deflate would take long over and not shrink.
+		file, err := archive.CreateHeader(&zip.FileHeader{Name: name, Method: zip.Store, Modified: s.Clock.Now()})
 		if err != nil {
 			return nil, err
 		}

@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"kurinji/server/internal/apitypes"
@@ -54,13 +55,21 @@ func (s *Service) GetMe(ctx context.Context, userID uuid.UUID) (apitypes.Me, err
 	}, errors.Join(profileErr, photosErr, settingsErr, subscriptionErr)
 }
 
-// GetCounts returns the numbers on the member's tab bar.
+// GetCounts returns the numbers on the member's tab bar. Each needs its own privacy checks, so they are counted concurrently.
 func (s *Service) GetCounts(ctx context.Context, userID uuid.UUID) (apitypes.Counts, error) {
-	likeCount, likesErr := s.Matches.CountReceivedLikes(ctx, userID)
-	unreadCount, unreadErr := s.Chat.CountUnreadConversations(ctx, userID)
-	messageRequestCount, messageRequestsErr := s.Chat.CountRequests(ctx, userID)
-	photoRequestCount, photoRequestsErr := s.Profiles.CountPhotoRequests(ctx, userID)
-	return apitypes.Counts{
-		LikeCount: likeCount, UnreadConversationCount: unreadCount, MessageRequestCount: messageRequestCount, PhotoRequestCount: photoRequestCount,
-	}, errors.Join(likesErr, unreadErr, messageRequestsErr, photoRequestsErr)
+	var counts apitypes.Counts
+	var group errgroup.Group
+	for field, count := range map[*int]func(context.Context, uuid.UUID) (int, error){
+		&counts.LikeCount:               s.Matches.CountReceivedLikes,
+		&counts.UnreadConversationCount: s.Chat.CountUnreadConversations,
+		&counts.MessageRequestCount:     s.Chat.CountRequests,
+		&counts.PhotoRequestCount:       s.Profiles.CountPhotoRequests,
+	} {
+		group.Go(func() (err error) {
+			*field, err = count(ctx, userID)
+			return err
+		})
+	}
+	err := group.Wait()
+	return counts, err
 }

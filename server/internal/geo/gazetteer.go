@@ -2,8 +2,9 @@ package geo
 
 import (
 	"cmp"
-	"maps"
 	"slices"
+
+	"kurinji/server/internal/lists"
 )
 
 const (
@@ -46,14 +47,29 @@ func FindCityByName(name, country string) *City {
 // SearchCities returns the best cities whose name or alias starts with query.
 func SearchCities(query, preferredCountry string) []*City {
 	key := NormalizeName(query)
-	scores := map[*City]int{}
+	var best []cityMatch
 	for _, entry := range loadGazetteer().listByPrefix(key) {
-		scores[entry.city] = max(scores[entry.city], scoreEntry(entry, key, preferredCountry))
+		best = insertMatch(best, cityMatch{entry.city, scoreEntry(entry, key, preferredCountry)})
 	}
-	cities := slices.SortedFunc(maps.Keys(scores), func(first, second *City) int {
-		return cmp.Or(cmp.Compare(scores[second], scores[first]), cmp.Compare(first.ID, second.ID))
+	return lists.Map(best, func(match cityMatch) *City { return match.city })
+}
+
+type cityMatch struct {
+	city  *City
+	score int
+}
+
+// insertMatch keeps best sorted and short, with each city once. One letter matches too many names to sort them all.
+func insertMatch(best []cityMatch, match cityMatch) []cityMatch {
+	index, _ := slices.BinarySearchFunc(best, match, func(first, second cityMatch) int {
+		return cmp.Or(cmp.Compare(second.score, first.score), cmp.Compare(first.city.ID, second.city.ID))
 	})
-	return cities[:min(len(cities), maxSearchResultCount)]
+	isSameCity := func(other cityMatch) bool { return other.city == match.city }
+	if index == maxSearchResultCount || slices.ContainsFunc(best[:index], isSameCity) {
+		return best
+	}
+	best = slices.Insert(slices.DeleteFunc(best, isSameCity), index, match)
+	return best[:min(len(best), maxSearchResultCount)]
 }
 
 func scoreEntry(entry nameEntry, key, preferredCountry string) int {
