@@ -6,17 +6,15 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/lib/pq"
 
 	"kurinji/server/internal/apitypes"
 	"kurinji/server/internal/apperror"
+	"kurinji/server/internal/database"
 	"kurinji/server/internal/model"
 )
 
-const (
-	// authenticationTimeout is short, so that every request fails quickly while PostgreSQL does not answer.
-	authenticationTimeout = 3 * time.Second
-	activityInterval      = 2 * time.Minute
-)
+const activityInterval = 2 * time.Minute
 
 // ErrUnauthorized is the answer to a missing, expired or revoked token.
 var ErrUnauthorized = apperror.New(apitypes.ErrorCodeUnauthorized, "token is missing, expired or revoked")
@@ -57,21 +55,11 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (Princip
 	if err != nil {
 		return Principal{}, ErrUnauthorized
 	}
-	ctx, cancel := context.WithTimeout(ctx, authenticationTimeout)
-	defer cancel()
-
-	principal := Principal{TokenExpiresAt: claims.ExpiresAt.Time}
-	result := s.DB.WithContext(ctx).Raw(`
-		SELECT sessions.id AS session_id, user_id, role, users.status, suspended_until, last_active_at, delivered_message_count,
-			plan = 'plus' AND ends_at <= ? AS has_lapsed_plan
-		FROM sessions
-		JOIN users ON users.id = user_id
-		JOIN user_activities USING (user_id)
-		LEFT JOIN subscriptions USING (user_id)
-		WHERE sessions.id = ?`, s.Clock.Now(), claims.ID).Find(&principal)
-	if result.RowsAffected == 0 {
-		return Principal{}, cmp.Or[error](result.Error, ErrUnauthorized)
+	principal, err := s.principals.Call(claims.ID, s.loadPrincipals)
+	if err != nil || principal.SessionID == uuid.Nil {
+		return Principal{}, cmp.Or[error](err, ErrUnauthorized)
 	}
+	principal.TokenExpiresAt = claims.ExpiresAt.Time
 	if s.Clock.Since(principal.LastActiveAt) < activityInterval {
 		return principal, nil
 	}
@@ -81,4 +69,20 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (Princip
 // RecordActivity sets the user's last active time to now.
 func (s *Service) RecordActivity(ctx context.Context, userID uuid.UUID) error {
 	return s.DB.WithContext(ctx).Model(&model.UserActivity{UserID: userID}).Update("last_active_at", s.Clock.Now()).Error
+}
+
+func (s *Service) loadPrincipals(ctx context.Context, sessionIDs []string) (map[string]Principal, error) {
+	principals, err := database.ScanRows[Principal](s.DB.WithContext(ctx).Raw(`
+		SELECT sessions.id AS session_id, user_id, role, users.status, suspended_until, last_active_at, delivered_message_count,
+			plan = 'plus' AND ends_at <= ? AS has_lapsed_plan
+		FROM sessions
+		JOIN users ON users.id = user_id
+		JOIN user_activities USING (user_id)
+		LEFT JOIN subscriptions USING (user_id)
+		WHERE sessions.id = ANY (?)`, s.Clock.Now(), pq.Array(sessionIDs)))
+	principalsBySession := make(map[string]Principal, len(principals))
+	for _, principal := range principals {
+		principalsBySession[principal.SessionID.String()] = principal
+	}
+	return principalsBySession, err
 }

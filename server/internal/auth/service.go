@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"kurinji/server/internal/apitypes"
+	"kurinji/server/internal/batching"
 	"kurinji/server/internal/events"
 	"kurinji/server/internal/identifier"
 	"kurinji/server/internal/keyring"
@@ -34,6 +35,8 @@ type Service struct {
 	HourlyCodesPerAddress int
 	StaffLog              stafflog.Log
 	Events                *events.Bus
+
+	principals batching.Batcher[string, Principal]
 }
 
 // GetUser returns an account.

@@ -30,7 +30,7 @@ func (s *Service) ListConversations(ctx context.Context, viewerID uuid.UUID, par
 
 // GetConversation returns one conversation of the viewer.
 func (s *Service) GetConversation(ctx context.Context, viewerID, conversationID uuid.UUID) (apitypes.Conversation, error) {
-	pair, err := s.Privacy.LoadConversationPair(s.DB.WithContext(ctx), viewerID, conversationID)
+	pair, err := s.Privacy.LoadConversationPair(viewerID, conversationID)
 	if err != nil {
 		return apitypes.Conversation{}, err
 	}

@@ -18,7 +18,7 @@ const messagePageSize = 50
 // ListMessages returns a page of a conversation, newest first.
 func (s *Service) ListMessages(ctx context.Context, viewerID, conversationID uuid.UUID, cursor *string) (apitypes.MessagePage, error) {
 	db := s.DB.WithContext(ctx)
-	pair, err := s.Privacy.LoadConversationPair(db, viewerID, conversationID)
+	pair, err := s.Privacy.LoadConversationPair(viewerID, conversationID)
 	if err != nil {
 		return apitypes.MessagePage{}, err
 	}
@@ -46,7 +46,7 @@ func (s *Service) ListMessages(ctx context.Context, viewerID, conversationID uui
 // A receipt is stored and sent only if the sender may see the reader's presence.
 func (s *Service) MarkRead(ctx context.Context, readerID, conversationID uuid.UUID, sequence int) error {
 	db := s.DB.WithContext(ctx)
-	pair, err := s.Privacy.LoadConversationPair(db, readerID, conversationID)
+	pair, err := s.Privacy.LoadConversationPair(readerID, conversationID)
 	if err != nil {
 		return err
 	}

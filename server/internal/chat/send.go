@@ -65,7 +65,7 @@ func (s *Service) SendFirst(ctx context.Context, senderID, recipientID uuid.UUID
 
 func (s *Service) sendToConversation(ctx context.Context, senderID, conversationID uuid.UUID, draft Draft) (model.Message, error) {
 	db := s.DB.WithContext(ctx)
-	pair, err := s.Privacy.LoadConversationPair(db, senderID, conversationID)
+	pair, err := s.Privacy.LoadConversationPair(senderID, conversationID)
 	if err != nil {
 		return model.Message{}, err
 	}

@@ -7,6 +7,8 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
+
+	"kurinji/server/internal/batching"
 )
 
 const (
@@ -14,28 +16,27 @@ const (
 	ConnectionTTL = 75 * time.Second
 
 	lookupTimeout = 150 * time.Millisecond
+	writeTimeout  = 300 * time.Millisecond
 )
 
 // Presence keeps, for each member, a Redis sorted set of their sockets scored by expiry time.
 type Presence struct {
 	client    *redis.Client
 	namespace string
+	writes    batching.Batcher[SocketState, struct{}]
 }
 
-// MarkConnected records a socket for ConnectionTTL.
-func (p *Presence) MarkConnected(ctx context.Context, userID, connectionID uuid.UUID) error {
-	now := time.Now()
-	pipeline := p.client.Pipeline()
-	pipeline.ZRemRangeByScore(ctx, p.getKey(userID), "-inf", strconv.FormatInt(now.Unix(), 10))
-	pipeline.ZAdd(ctx, p.getKey(userID), redis.Z{Member: connectionID.String(), Score: float64(now.Add(ConnectionTTL).Unix())})
-	pipeline.Expire(ctx, p.getKey(userID), ConnectionTTL)
-	_, err := pipeline.Exec(ctx)
+// SocketState tells whether one socket of a member is open.
+type SocketState struct {
+	UserID       uuid.UUID
+	ConnectionID uuid.UUID
+	IsOpen       bool
+}
+
+// StoreState records an open socket for ConnectionTTL, or removes a closed one.
+func (p *Presence) StoreState(state SocketState) error {
+	_, err := p.writes.Call(state, p.storeStates)
 	return err
-}
-
-// MarkDisconnected removes a socket.
-func (p *Presence) MarkDisconnected(ctx context.Context, userID, connectionID uuid.UUID) error {
-	return p.client.ZRem(ctx, p.getKey(userID), connectionID.String()).Err()
 }
 
 // FindOnline reports which members have a socket on any instance. Without Redis, none has.
@@ -56,6 +57,24 @@ func (p *Presence) FindOnline(ctx context.Context, userIDs ...uuid.UUID) map[uui
 		isOnline[userID] = socketCounts[index].Val() > 0
 	}
 	return isOnline
+}
+
+func (p *Presence) storeStates(ctx context.Context, states []SocketState) (map[SocketState]struct{}, error) {
+	ctx, cancel := context.WithTimeout(ctx, writeTimeout)
+	defer cancel()
+	now, pipeline := time.Now(), p.client.Pipeline()
+	for _, state := range states {
+		key, member := p.getKey(state.UserID), state.ConnectionID.String()
+		if !state.IsOpen {
+			pipeline.ZRem(ctx, key, member)
+			continue
+		}
+		pipeline.ZRemRangeByScore(ctx, key, "-inf", strconv.FormatInt(now.Unix(), 10))
+		pipeline.ZAdd(ctx, key, redis.Z{Member: member, Score: float64(now.Add(ConnectionTTL).Unix())})
+		pipeline.Expire(ctx, key, ConnectionTTL)
+	}
+	_, err := pipeline.Exec(ctx)
+	return nil, err
 }
 
 func (p *Presence) getKey(userID uuid.UUID) string {

@@ -21,7 +21,7 @@ func (s *Service) ResolveReference(ctx context.Context, viewerID uuid.UUID, refe
 	db := s.DB.WithContext(ctx)
 	switch reference.Kind {
 	case apitypes.MemberReferenceKindConversation:
-		return s.Privacy.LoadConversationPair(db, viewerID, reference.ID)
+		return s.Privacy.LoadConversationPair(viewerID, reference.ID)
 	case apitypes.MemberReferenceKindLike:
 		like, err := findLike(db, viewerID, reference.ID)
 		if err != nil {

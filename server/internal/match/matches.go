@@ -18,7 +18,7 @@ import (
 
 // WaiveFirstMove lets the other member of a match send the first message.
 func (s *Service) WaiveFirstMove(ctx context.Context, viewerID, conversationID uuid.UUID) error {
-	pair, err := s.Privacy.LoadConversationPair(s.DB.WithContext(ctx), viewerID, conversationID)
+	pair, err := s.Privacy.LoadConversationPair(viewerID, conversationID)
 	if err != nil {
 		return err
 	}
@@ -33,7 +33,7 @@ func (s *Service) WaiveFirstMove(ctx context.Context, viewerID, conversationID u
 
 // Unmatch ends a conversation and its match for good.
 func (s *Service) Unmatch(ctx context.Context, viewerID, conversationID uuid.UUID) error {
-	pair, err := s.Privacy.LoadConversationPair(s.DB.WithContext(ctx), viewerID, conversationID)
+	pair, err := s.Privacy.LoadConversationPair(viewerID, conversationID)
 	if err != nil {
 		return err
 	}

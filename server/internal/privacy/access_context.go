@@ -1,6 +1,7 @@
 package privacy
 
 import (
+	"context"
 	"slices"
 	"time"
 
@@ -12,6 +13,7 @@ import (
 	"kurinji/server/internal/apperror"
 	"kurinji/server/internal/billing"
 	"kurinji/server/internal/database"
+	"kurinji/server/internal/lists"
 )
 
 // AccessContext maps an owner's id to the Pair of one viewer with that owner. The viewer is among the owners.
@@ -19,7 +21,12 @@ type AccessContext map[uuid.UUID]Pair
 
 // LoadAccessContext loads the viewer's pairs with all of ownerIDs in one query.
 func (s *Service) LoadAccessContext(db *gorm.DB, viewerID uuid.UUID, ownerIDs []uuid.UUID) (AccessContext, error) {
-	return s.runAccessQuery(db, viewerID, pq.Array(append(slices.Clone(ownerIDs), viewerID)))
+	pairs, err := s.runAccessQuery(db.Raw(memberAccessQuery, viewerID, pq.Array(append(slices.Clone(ownerIDs), viewerID))))
+	access := make(AccessContext, len(pairs))
+	for _, pair := range pairs {
+		access[pair.Owner.ID] = pair
+	}
+	return access, err
 }
 
 // LoadPair loads one pair. A missing owner gives the zero Pair.
@@ -44,70 +51,51 @@ func (s *Service) LoadMember(db *gorm.DB, userID uuid.UUID) (Member, error) {
 }
 
 // LoadConversationPair loads the viewer's pair with the other member of a conversation that the viewer may open.
-func (s *Service) LoadConversationPair(db *gorm.DB, viewerID, conversationID uuid.UUID) (Pair, error) {
-	access, err := s.runAccessQuery(db, viewerID,
-		gorm.Expr("(SELECT ARRAY[a_user_id, b_user_id] FROM conversations WHERE id = ?)::uuid[]", conversationID))
+func (s *Service) LoadConversationPair(viewerID, conversationID uuid.UUID) (Pair, error) {
+	pair, err := s.conversationPairs.Call(conversationID, s.loadConversationPairs)
 	if err != nil {
 		return Pair{}, err
 	}
-	for _, pair := range access {
-		if pair.Conversation.ID == conversationID && pair.CanOpenConversation() {
-			return pair, nil
+	if pair.Owner.ID == viewerID {
+		pair = pair.Reverse()
+	}
+	if pair.Viewer.ID != viewerID || !pair.CanOpenConversation() {
+		return Pair{}, apperror.ErrNotFound
+	}
+	return pair, nil
+}
+
+func (s *Service) loadConversationPairs(ctx context.Context, conversationIDs []uuid.UUID) (map[uuid.UUID]Pair, error) {
+	pairs, err := s.runAccessQuery(s.DB.WithContext(ctx).Raw(conversationAccessQuery, pq.Array(conversationIDs)))
+	pairsByConversation := make(map[uuid.UUID]Pair, len(conversationIDs))
+	for _, pair := range pairs {
+		if pair.HasConversation() {
+			pairsByConversation[pair.Conversation.ID] = pair
 		}
 	}
-	return Pair{}, apperror.ErrNotFound
+	return pairsByConversation, err
 }
 
-// LoadAudience returns a pair for each member who has an open conversation with the owner and can see them.
-func (s *Service) LoadAudience(db *gorm.DB, ownerID uuid.UUID) ([]Pair, error) {
-	pairs, err := s.LoadConversationPartners(db, ownerID)
-	return slices.DeleteFunc(pairs, func(pair Pair) bool { return !pair.CanViewProfile() }), err
-}
-
-// LoadConversationPartners returns a pair for each open conversation of the owner, with the partner as the viewer.
-func (s *Service) LoadConversationPartners(db *gorm.DB, ownerID uuid.UUID) ([]Pair, error) {
-	var partnerIDs []uuid.UUID
-	err := db.Raw(`
-		SELECT b_user_id FROM conversations WHERE a_user_id = ? AND ended_at IS NULL
-		UNION ALL
-		SELECT a_user_id FROM conversations WHERE b_user_id = ? AND ended_at IS NULL`, ownerID, ownerID).Scan(&partnerIDs).Error
-	if err != nil || len(partnerIDs) == 0 {
-		return nil, err
-	}
-	access, err := s.LoadAccessContext(db, ownerID, partnerIDs)
-	if err != nil {
-		return nil, err
-	}
-	pairs := make([]Pair, len(partnerIDs))
-	for index, partnerID := range partnerIDs {
-		pairs[index] = access[partnerID].Reverse()
-	}
-	return pairs, nil
-}
-
-func (s *Service) runAccessQuery(db *gorm.DB, viewerID uuid.UUID, memberIDs any) (AccessContext, error) {
-	rows, err := database.ScanRows[accessRow](db.Raw(accessQuery, viewerID, memberIDs))
+// runAccessQuery returns a pair for each row of query. Each viewer is also the member of one row.
+func (s *Service) runAccessQuery(query *gorm.DB) ([]Pair, error) {
+	rows, err := database.ScanRows[accessRow](query)
 	if err != nil {
 		return nil, err
 	}
 	now := s.Clock.Now()
-	viewerIndex := slices.IndexFunc(rows, func(row accessRow) bool { return row.Member.ID == viewerID })
-	if viewerIndex < 0 {
-		return AccessContext{}, nil
-	}
-	viewer := rows[viewerIndex].Member.evaluateAt(now)
-
-	access := make(AccessContext, len(rows))
+	members := make(map[uuid.UUID]Member, len(rows))
 	for _, row := range rows {
-		access[row.Member.ID] = Pair{
-			Viewer:       Party{Member: viewer, Actions: row.ViewerActions},
-			Owner:        Party{Member: row.Member.evaluateAt(now), Actions: row.OwnerActions},
+		members[row.Member.ID] = row.Member.evaluateAt(now)
+	}
+	return lists.Map(rows, func(row accessRow) Pair {
+		return Pair{
+			Viewer:       Party{Member: members[row.ViewerID], Actions: row.ViewerActions},
+			Owner:        Party{Member: members[row.Member.ID], Actions: row.OwnerActions},
 			Conversation: row.Conversation,
 			FirstMoverID: row.FirstMoverID,
 			Now:          now,
 		}
-	}
-	return access, nil
+	}), nil
 }
 
 // evaluateAt applies the end of a suspension or of Plus, neither of which waits for a write.

@@ -10,6 +10,7 @@ import (
 
 // accessRow is one member, with everything between that member and the viewer.
 type accessRow struct {
+	ViewerID      uuid.UUID
 	Member        Member             `gorm:"embedded"`
 	ViewerActions Actions            `gorm:"embedded;embeddedPrefix:viewer_"`
 	OwnerActions  Actions            `gorm:"embedded;embeddedPrefix:owner_"`
@@ -17,11 +18,18 @@ type accessRow struct {
 	FirstMoverID  uuid.UUID
 }
 
-// accessQuery takes the viewer's id and an array of member ids, and returns an accessRow for each member.
-// It only gathers facts. Each subquery has LIMIT 1 so that it stays one index probe for each member:
+// memberAccessQuery takes the viewer's id and an array of member ids, and returns an accessRow for each member.
+var memberAccessQuery = accessRowSource + " WHERE viewer.id = ? AND owner.id = ANY (?)"
+
+// conversationAccessQuery takes an array of conversation ids, and returns an accessRow for both members of each.
+var conversationAccessQuery = "SELECT facts.* FROM conversations requested, LATERAL (" + accessRowSource + `
+		WHERE viewer.id = requested.a_user_id AND owner.id IN (requested.a_user_id, requested.b_user_id) LIMIT 2
+	) facts WHERE requested.id = ANY (?)`
+
+// accessRowSource only gathers facts. Each subquery has LIMIT 1 so that it stays one index probe for each member:
 // as a join, PostgreSQL could read all of a busy viewer's likes instead.
-var accessQuery = `
-	SELECT owner.id, owner.status, owner.suspended_until,
+var accessRowSource = `
+	SELECT viewer.id AS viewer_id, owner.id, owner.status, owner.suspended_until,
 		p.display_name, p.birth_date, p.gender, p.interested_in, p.is_published, p.verified,
 		p.country, p.city, p.city_id, p.city_latitude, p.city_longitude, p.latitude, p.longitude,
 		(SELECT true FROM photos WHERE user_id = owner.id AND visibility <> 'private_approval' LIMIT 1) AS has_visible_photo,
@@ -45,8 +53,7 @@ var accessQuery = `
 		WHERE a_user_id = LEAST(viewer.id, owner.id) AND b_user_id = GREATEST(viewer.id, owner.id) LIMIT 1
 	) c ON true` +
 	buildActionsJoin("viewer", "owner") +
-	buildActionsJoin("owner", "viewer") + `
-	WHERE viewer.id = ? AND owner.id = ANY (?)`
+	buildActionsJoin("owner", "viewer")
 
 // buildActionsJoin selects the Actions of the table alias actor about the table alias other.
 // The denylist gets one probe for each hash, because with IN, PostgreSQL reads the whole list.

@@ -12,6 +12,7 @@ import (
 
 	"kurinji/server/internal/apitypes"
 	"kurinji/server/internal/apperror"
+	"kurinji/server/internal/batching"
 	"kurinji/server/internal/database"
 	"kurinji/server/internal/events"
 	"kurinji/server/internal/keyring"
@@ -30,6 +31,8 @@ type Service struct {
 	Clock   clockwork.Clock
 	Keyring *keyring.Keyring
 	Events  *events.Bus
+
+	conversationPairs batching.Batcher[uuid.UUID, Pair]
 }
 
 // PairUpdate writes about two members. It adds to batch whatever should be published after the commit.

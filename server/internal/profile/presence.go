@@ -27,7 +27,7 @@ func (s *Service) LoadPresences(ctx context.Context, pairs []privacy.Pair) map[u
 
 // AnnouncePresence sends the member's current online status to the conversation partners who may see it.
 func (s *Service) AnnouncePresence(ctx context.Context, userID uuid.UUID) error {
-	audience, err := s.Privacy.LoadAudience(s.DB.WithContext(ctx), userID)
+	audience, err := s.Privacy.LoadOnlineAudience(ctx, userID)
 	if err != nil {
 		return err
 	}

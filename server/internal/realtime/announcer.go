@@ -13,8 +13,6 @@ import (
 	"kurinji/server/internal/profile"
 )
 
-const presenceWriteTimeout = 300 * time.Millisecond
-
 // Announcer records who is connected and tells their conversation partners. One worker announces the
 // changes of each interval, so a flapping network or a mass reconnect cannot crowd out messages.
 type Announcer struct {
@@ -34,12 +32,12 @@ func (a *Announcer) MarkConnected(userID, connectionID uuid.UUID) {
 
 // ExtendConnection keeps a socket counted as connected.
 func (a *Announcer) ExtendConnection(userID, connectionID uuid.UUID) {
-	a.writePresence(a.Presence.MarkConnected, userID, connectionID)
+	a.storeState(events.SocketState{UserID: userID, ConnectionID: connectionID, IsOpen: true})
 }
 
 // MarkDisconnected records a closed socket.
 func (a *Announcer) MarkDisconnected(userID, connectionID uuid.UUID) {
-	a.writePresence(a.Presence.MarkDisconnected, userID, connectionID)
+	a.storeState(events.SocketState{UserID: userID, ConnectionID: connectionID})
 	a.changedUserIDs.Store(userID, nil)
 }
 
@@ -68,10 +66,8 @@ func (a *Announcer) announceChanges(ctx context.Context) {
 	}
 }
 
-func (a *Announcer) writePresence(write func(context.Context, uuid.UUID, uuid.UUID) error, userID, connectionID uuid.UUID) {
-	ctx, cancel := context.WithTimeout(context.Background(), presenceWriteTimeout)
-	defer cancel()
-	if err := write(ctx, userID, connectionID); err != nil {
+func (a *Announcer) storeState(state events.SocketState) {
+	if err := a.Presence.StoreState(state); err != nil {
 		a.Logger.Warn("presence not stored", "error", err)
 	}
 }
