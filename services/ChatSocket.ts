@@ -89,9 +89,10 @@ export class ChatSocket {
   }
 
   private handleEvent(event: ServerEvent): void {
-    this.stopReplyTimer();
     const isReply = event.type === 'message.ack' || event.type === 'error';
     if (isReply && event.clientId === this.pendingSend?.clientId) this.resolvePendingSend(event);
+    // Any event answers a ping, but a send that waited for ever would hold up the outbox.
+    if (!this.pendingSend) this.stopReplyTimer();
     this.options.onEvent(event);
   }
 

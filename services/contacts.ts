@@ -18,11 +18,17 @@ export interface AddressBook {
 }
 
 /** A number saved in national format could belong to any of `countries`, so every reading of it is returned. */
-export function normalizeIdentifiers(values: (string | undefined)[], countries: string[]): string[] {
+function normalizeIdentifiers(values: (string | undefined)[], countries: string[]): string[] {
   const readings = values.flatMap((value) =>
     countries.map((country) => normalizeIdentifier(value ?? '', country)),
   );
   return [...new Set(readings.filter((reading) => reading !== null))];
+}
+
+/** The name reaches the server as a label. Android names an unnamed contact by its number, which must not. */
+function getContactName(name: string | undefined, identifier: string, countries: string[]): string {
+  const text = normalizeText(name ?? '');
+  return text && normalizeIdentifiers([text], countries).length === 0 ? text : maskIdentifier(identifier);
 }
 
 /** Asks for permission and reads the contacts that have a usable number or email address. */
@@ -44,7 +50,7 @@ export async function readAddressBook(countries: string[]): Promise<AddressBook>
     return firstIdentifier
       ? {
           id: contact.id,
-          name: normalizeText(contact.name ?? '') || maskIdentifier(firstIdentifier),
+          name: getContactName(contact.name, firstIdentifier, countries),
           phoneNumbers,
           emails,
         }

@@ -30,10 +30,12 @@ export async function convertForUpload({ uri, width, height }: LocalImage): Prom
   if (Math.max(width, height) > MAX_SIDE_PIXELS) {
     context.resize(width > height ? { width: MAX_SIDE_PIXELS } : { height: MAX_SIDE_PIXELS });
   }
-  const image = await context.renderAsync();
-  const converted = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  deleteLocalFile(uri);
-  return converted.uri;
+  try {
+    const image = await context.renderAsync();
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  } finally {
+    deleteLocalFile(uri);
+  }
 }
 
 export async function clearImageCaches(): Promise<void> {

@@ -1,3 +1,5 @@
+import { clearLocalFiles } from '@/services/files';
+
 import { sessionEnded } from './actions';
 import { api } from './api';
 import type { Tokens } from './api/generated';
@@ -30,7 +32,10 @@ export function restoreSession(): AppThunk<Promise<void>> {
     const { userId } = getState().auth;
     // iOS keeps the keychain after an uninstall, and a reinstall must not open the old account.
     if (tokenManager.getTokens()?.userId !== userId) dispatch(sessionEnded());
-    else if (userId) await dispatch(restoreCache(userId));
+    // Without a readable cache, the screens load from the server.
+    else if (userId) await Promise.allSettled([dispatch(restoreCache(userId))]);
+    // The system can end the app before it deletes a selfie or an export.
+    clearLocalFiles();
   };
 }
 

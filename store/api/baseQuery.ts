@@ -30,14 +30,17 @@ export async function sendAuthenticated<Data>(
   send: (accessToken: string) => Promise<RequestResult<Data>>,
 ): Promise<RequestResult<Data>> {
   const { tokenManager } = api.extra as Services;
+  // A slow upload can outlast its session, and must not be retried as the next account.
+  const userId = tokenManager.getTokens()?.userId;
+  const isSameAccount = (): boolean => userId !== undefined && tokenManager.getTokens()?.userId === userId;
   const sendWith = (token: string | undefined): Promise<RequestResult<Data>> =>
-    token ? send(token) : Promise.resolve({ error: NETWORK_ERROR });
+    token && isSameAccount() ? send(token) : Promise.resolve({ error: NETWORK_ERROR });
 
   const accessToken = await tokenManager.getValidAccessToken();
   let result = await sendWith(accessToken);
   if (result.error?.code === 'unauthorized')
     result = await sendWith(await tokenManager.replaceAccessToken(accessToken));
-  if (!tokenManager.getTokens()) return result;
+  if (!isSameAccount()) return result;
 
   const code = result.error?.code;
   api.dispatch(reachabilityChanged(code !== 'network' && code !== 'unavailable'));

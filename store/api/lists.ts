@@ -40,6 +40,10 @@ export function listItems<Item>(data: Pages<Item> | undefined): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
 }
 
+export function removeItems<Item>(data: Pages<Item>, isRemoved: (item: Item) => boolean): void {
+  data.pages.forEach((page) => (page.items = page.items.filter((item) => !isRemoved(item))));
+}
+
 /** The cursor lists as infinite queries, which the generator cannot write. */
 export const listsApi = generatedApi.injectEndpoints({
   endpoints: (build) => ({

@@ -2,8 +2,8 @@ import { clearImageCaches } from '@/services/images';
 
 import { api } from '.';
 import type { AppThunk } from '../types';
-import type { Conversation, PresenceEvent } from './generated';
-import { listItems } from './lists';
+import type { Conversation, MemberSummary, PresenceEvent } from './generated';
+import { listItems, type Pages, removeItems } from './lists';
 
 function updateConversationsWith(userId: string, update: (conversation: Conversation) => void): AppThunk {
   const updateIfMatching = (conversation: Conversation): void => {
@@ -32,13 +32,17 @@ export function cachePresence({ userId, presence }: PresenceEvent): AppThunk {
 
 /** Drops a member's profile and images at once, without waiting for a refetch that could fail. */
 export function evictMember(userId: string): AppThunk {
+  const removeEntries = (data: Pages<{ member?: MemberSummary }>): void =>
+    removeItems(data, ({ member }) => member?.userId === userId);
   return (dispatch, getState) => {
     dispatch(api.util.updateQueryData('findMember', userId, () => null));
+    dispatch(api.util.updateQueryData('receivedLikes', undefined, removeEntries));
+    dispatch(api.util.updateQueryData('messageRequests', undefined, removeEntries));
     for (const filters of api.util.selectCachedArgsForQuery(getState(), 'discover')) {
       dispatch(
-        api.util.updateQueryData('discover', filters, ({ pages }) => {
-          pages.forEach((page) => (page.items = page.items.filter((profile) => profile.userId !== userId)));
-        }),
+        api.util.updateQueryData('discover', filters, (data) =>
+          removeItems(data, (profile) => profile.userId === userId),
+        ),
       );
     }
     dispatch(

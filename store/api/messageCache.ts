@@ -2,7 +2,7 @@ import { api } from '.';
 import { messageDequeued } from '../slices/outbox';
 import type { AppThunk } from '../types';
 import type { Message, ReadEvent } from './generated';
-import { listItems, type Pages } from './lists';
+import { listItems, type Pages, removeItems } from './lists';
 
 function insertMessage(data: Pages<Message>, message: Message): void {
   const newestItems = data.pages[0]?.items;
@@ -32,7 +32,7 @@ function updateConversationList(message: Message): AppThunk {
         if (!conversation || message.sequence <= (conversation.lastMessage?.sequence ?? 0)) return;
         conversation.lastMessage = message;
         if (!message.isOwn) conversation.unreadCount += 1;
-        data.pages.forEach((page) => (page.items = page.items.filter(({ id }) => id !== conversation.id)));
+        removeItems(data, ({ id }) => id === conversation.id);
         data.pages[0]?.items.unshift(conversation);
       }),
     );

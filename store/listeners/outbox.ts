@@ -45,6 +45,8 @@ export function addOutboxListener(startListening: StartListening): void {
         }
       }
       listener.subscribe();
+      // The delayed write sees no change when a message came and went within its delay.
+      await storeOutbox(getState());
     },
   });
 }

@@ -5,9 +5,10 @@ import { clearImageCaches } from '@/services/images';
 
 import { sessionEnded } from '../actions';
 import { api } from '../api';
+import type { Me } from '../api/generated';
 import { storeCache } from '../persistence';
 import { suspensionChanged } from '../slices/auth';
-import type { StartListening } from '../types';
+import type { AppThunk, StartListening } from '../types';
 
 const CACHE_WRITE_DELAY_MS = 500;
 
@@ -30,19 +31,27 @@ const returnsCurrentMe = isAnyOf(
   endpoints.reorderPhotos.matchFulfilled,
 );
 
+function updateMe(update: (me: Me) => Me | void): AppThunk {
+  return (dispatch) => {
+    dispatch(api.util.updateQueryData('getMe', undefined, update));
+    // A response that is already in flight may predate the change, and would show the old settings.
+    if (dispatch(api.util.getRunningQueryThunk('getMe', undefined)))
+      dispatch(api.util.invalidateTags(['Me']));
+  };
+}
+
 export function addSessionListeners(startListening: StartListening): void {
   // The screens show only what the server has confirmed, so a privacy change never looks saved before it is.
   startListening({
     matcher: returnsCurrentMe,
-    effect: ({ payload }, { dispatch }) =>
-      void dispatch(api.util.updateQueryData('getMe', undefined, () => payload)),
+    effect: ({ payload }, { dispatch }) => dispatch(updateMe(() => payload)),
   });
 
   startListening({
     matcher: endpoints.uploadPhotoFile.matchFulfilled,
     effect({ payload: photo }, { dispatch }) {
       dispatch(
-        api.util.updateQueryData('getMe', undefined, ({ photos }) => {
+        updateMe(({ photos }) => {
           if (!photos.some(({ id }) => id === photo.id)) photos.push(photo);
         }),
       );

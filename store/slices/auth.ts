@@ -23,6 +23,7 @@ export const authSlice = createSlice({
   reducers: {
     codeSent(state, { payload }: PayloadAction<PendingCode>) {
       state.pendingCode = payload;
+      state.signUp = undefined;
     },
     signInReset(state) {
       state.pendingCode = state.signUp = undefined;
