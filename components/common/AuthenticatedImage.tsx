@@ -34,6 +34,7 @@ export function AuthenticatedImage({
     <Image
       key={attemptCount}
       accessibilityLabel=""
+      draggable={false}
       source={{ uri: apiUrl + path, headers: { Authorization: `Bearer ${accessToken}` } }}
       recyclingKey={path}
       cachePolicy={isPublic ? 'memory-disk' : 'memory'}
