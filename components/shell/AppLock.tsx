@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { Kolam } from '@/components/ui/Kolam';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenParts';
 import { layout } from '@/components/ui/Stacks';
+import { AppLockContext } from '@/context/AppLockContext';
 import { useAppState } from '@/hooks/useAppState';
 import { verifyDeviceOwner } from '@/services/deviceLock';
 import { useAppSelector } from '@/store/hooks';
@@ -17,13 +18,23 @@ export function AppLock({ children }: { children: ReactNode }): ReactNode {
   const isEnabled = useAppSelector((state) => state.preferences.isAppLockEnabled === true);
   const appState = useAppState();
   const [needsUnlock, setNeedsUnlock] = useState(isEnabled);
-  if (isEnabled && appState === 'background' && !needsUnlock) setNeedsUnlock(true);
+  const isPrompting = useRef(false);
+
+  // Only the move to the background locks: Android's passcode screen reports an unlock while the app is still there.
+  const [renderedAppState, setRenderedAppState] = useState(appState);
+  if (appState !== renderedAppState) {
+    setRenderedAppState(appState);
+    if (appState === 'background') setNeedsUnlock(isEnabled);
+  }
 
   const isLocked = isEnabled && needsUnlock;
   const isInSwitcher = appState === 'background' || appState === 'inactive';
 
   const requestUnlock = async (): Promise<void> => {
-    if (await verifyDeviceOwner(t('shell.unlock'))) setNeedsUnlock(false);
+    if (isPrompting.current) return;
+    isPrompting.current = true;
+    const isOwner = await verifyDeviceOwner(t('shell.unlock')).finally(() => (isPrompting.current = false));
+    if (isOwner) setNeedsUnlock(false);
   };
 
   // The system's prompt makes iOS "inactive", so prompting on "active" would never end.
@@ -37,8 +48,8 @@ export function AppLock({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <>
-      <View aria-hidden={isLocked} style={layout.fill}>
-        {children}
+      <View collapsable={false} aria-hidden={isLocked} style={layout.fill}>
+        <AppLockContext value={isLocked}>{children}</AppLockContext>
       </View>
       {(isLocked || isInSwitcher) && (
         <View testID="privacy-cover" style={StyleSheet.absoluteFill}>

@@ -10,11 +10,13 @@ import { selectSessionStage, type SessionStage } from '@/store/session';
 import { AppearanceProvider } from './AppearanceProvider';
 import { AppLock } from './AppLock';
 import { LoadingScreen } from './LoadingScreen';
+import { useScreenCaptureBlock } from './useScreenCaptureBlock';
 
 export function RootLayout(): ReactNode {
   const stage = useAppSelector(selectSessionStage);
   const meQuery = api.useGetMeQuery(undefined, { skip: stage === 'signedOut' });
   useRefetchOnSync(() => stage !== 'signedOut' && meQuery.refetch());
+  useScreenCaptureBlock(stage !== 'signedOut');
 
   return (
     <AppearanceProvider>

@@ -7,7 +7,6 @@ import { useAppSelector } from '@/store/hooks';
 
 import { useAccountLocale } from './useAccountLocale';
 import { useMatchAnnouncement } from './useMatchAnnouncement';
-import { useScreenCaptureBlock } from './useScreenCaptureBlock';
 import { useSocketConnection } from './useSocketConnection';
 
 export function PlainStack(): ReactNode {
@@ -17,7 +16,6 @@ export function PlainStack(): ReactNode {
 /** Provides the signed-in account, and unmounts its screens as soon as there is none. */
 function RequireMe({ children }: { children: ReactNode }): ReactNode {
   const me = useAppSelector(selectMe);
-  useScreenCaptureBlock();
   return me && <MeContext value={me}>{children}</MeContext>;
 }
 

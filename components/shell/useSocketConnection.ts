@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 
+import { AppLockContext } from '@/context/AppLockContext';
 import { useServices } from '@/context/ServicesContext';
 import { useAppState } from '@/hooks/useAppState';
 import { useAppDispatch } from '@/store/hooks';
@@ -9,14 +10,15 @@ import { reachabilityChanged } from '@/store/slices/connection';
 // By default NetInfo polls a third party. Our own requests show whether our server is reachable.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-/** Keeps the socket open while the app is in the foreground. In the background the server sends pushes instead. */
+/** Keeps the socket open while the app is in the foreground and unlocked. Otherwise the server sends pushes instead. */
 export function useSocketConnection(): void {
   const { socket } = useServices();
   const dispatch = useAppDispatch();
   const isInBackground = useAppState() === 'background';
+  const isLocked = use(AppLockContext);
 
   useEffect(() => {
-    if (isInBackground) return;
+    if (isInBackground || isLocked) return;
     socket.start();
     const unsubscribe = NetInfo.addEventListener(({ isConnected }) => {
       if (isConnected === false) dispatch(reachabilityChanged(false));
@@ -26,5 +28,5 @@ export function useSocketConnection(): void {
       unsubscribe();
       socket.stop();
     };
-  }, [socket, dispatch, isInBackground]);
+  }, [socket, dispatch, isInBackground, isLocked]);
 }

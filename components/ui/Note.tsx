@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 
@@ -16,10 +16,15 @@ interface NoteProps {
 
 /** A small explanation. In the error colour it is announced to screen readers. */
 export function Note({ text, icon, color = 'secondary', isCentered }: NoteProps): ReactNode {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (color === 'error') AccessibilityInfo.announceForAccessibility(text);
+  }, [color, text]);
+
   return (
     <View
       role={color === 'error' ? 'alert' : undefined}
-      aria-live={color === 'error' ? 'polite' : undefined}
+
       style={[styles.note, isCentered && styles.centered]}
     >
       {icon && (

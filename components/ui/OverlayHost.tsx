@@ -54,7 +54,8 @@ export function OverlayHost({ scope, children }: OverlayHostProps): ReactNode {
 
   return (
     <OverlayContext value={controls}>
-      <View aria-hidden={overlays.length > 0} style={layout.fill}>
+      {/* A flattened view is created when aria-hidden is set, which moves every native screen to a new parent. */}
+      <View collapsable={false} aria-hidden={overlays.length > 0} style={layout.fill}>
         {children}
       </View>
       {overlays.map(({ key, element }, index) => (

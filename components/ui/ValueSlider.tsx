@@ -18,7 +18,8 @@ export function ValueSlider({ label, value, range, step = 1, onChange }: ValueSl
   const colors = useColors();
   return (
     <Slider
-      aria-label={label}
+      // The slider hands its props straight to a native view, which ignores aria-label.
+      accessibilityLabel={label}
       aria-valuemin={range.min}
       aria-valuemax={range.max}
       aria-valuenow={value}

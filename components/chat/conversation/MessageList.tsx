@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useEffect } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { QueryFallback } from '@/components/common/QueryFallback';
@@ -14,7 +14,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { MatchIntroduction } from './MatchIntroduction';
 import { MessageItem } from './MessageItem';
-import { buildMessageRows } from './messageRows';
+import { buildMessageRows, type MessageRow } from './messageRows';
 
 export function MessageList({ conversation }: { conversation: Conversation }): ReactNode {
   const dispatch = useAppDispatch();
@@ -25,10 +25,15 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
 
   const history = listItems(query.data);
   const outbox = useAppSelector((state) => state.outbox);
-  const rows = buildMessageRows(
-    history,
-    outbox.filter(({ conversationId }) => conversationId === id),
-  );
+  const unsent = outbox.filter(({ conversationId }) => conversationId === id);
+  const rows = buildMessageRows(history, unsent);
+
+  // The list follows new messages only from near its end.
+  const list = useRef<FlashListRef<MessageRow>>(null);
+  const lastUnsentId = unsent.at(-1)?.clientId;
+  useEffect(() => {
+    if (lastUnsentId) list.current?.scrollToEnd();
+  }, [lastUnsentId]);
 
   const lastIncomingSequence = history.find(({ isOwn }) => !isOwn)?.sequence;
   const isFocused = useIsFocused();
@@ -47,6 +52,7 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
   }
   return (
     <FlashList
+      ref={list}
       data={rows}
       keyExtractor={(row) => row.id}
       renderItem={({ item }) => <MessageItem {...item} />}

@@ -61,10 +61,18 @@ export function ProfileFieldForm({
   const form = useForm<ProfileInput>({ defaultValues: initialValues, mode: 'onChange', delayError: 600 });
   const { isValid, isSubmitting, errors } = useFormState({ control: form.control });
 
-  // The form keeps changing its own object, and the store freezes what it is given.
-  const reportChange = useEffectEvent((values: ProfileInput) => onChange(structuredClone(values)));
+  // The form's other values date from its mount, before the answers to later steps.
+  const reportChange = useEffectEvent((values: ProfileInput, path: string) => {
+    const name = path.split('.')[0] as keyof ProfileInput;
+    // The form keeps changing its own object, and the store freezes what it is given.
+    onChange({ ...initialValues, [name]: structuredClone(values[name]) });
+  });
   useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: ({ values }) => reportChange(values) }),
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values, name }) => name && reportChange(values, name),
+      }),
     [form],
   );
 
