@@ -7,7 +7,7 @@ CREATE TABLE likes (
     created_at timestamptz NOT NULL,
     UNIQUE (from_id, to_id)
 );
-CREATE INDEX likes_received ON likes (to_id, passed, created_at, id);
+CREATE INDEX likes_received ON likes (to_id, passed, created_at, id) INCLUDE (from_id);
 
 CREATE TABLE matches (
     id             uuid PRIMARY KEY,

@@ -15,8 +15,7 @@ const (
 	// ConnectionTTL is how long a socket counts as connected without a ping. It covers a crashed instance.
 	ConnectionTTL = 75 * time.Second
 
-	lookupTimeout = 150 * time.Millisecond
-	writeTimeout  = 300 * time.Millisecond
+	redisTimeout = 500 * time.Millisecond
 )
 
 // Presence keeps, for each member, a Redis sorted set of their sockets scored by expiry time.
@@ -41,7 +40,7 @@ func (p *Presence) StoreState(state SocketState) error {
 
 // FindOnline reports which members have a socket on any instance. Without Redis, none has.
 func (p *Presence) FindOnline(ctx context.Context, userIDs ...uuid.UUID) map[uuid.UUID]bool {
-	ctx, cancel := context.WithTimeout(ctx, lookupTimeout)
+	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 	defer cancel()
 	now := strconv.FormatInt(time.Now().Unix(), 10)
 	pipeline := p.client.Pipeline()
@@ -60,7 +59,7 @@ func (p *Presence) FindOnline(ctx context.Context, userIDs ...uuid.UUID) map[uui
 }
 
 func (p *Presence) storeStates(ctx context.Context, states []SocketState) (map[SocketState]struct{}, error) {
-	ctx, cancel := context.WithTimeout(ctx, writeTimeout)
+	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 	defer cancel()
 	now, pipeline := time.Now(), p.client.Pipeline()
 	for _, state := range states {
