@@ -86,8 +86,8 @@ func (s *Service) newLikeList(ctx context.Context, viewerID uuid.UUID) privacy.L
 	db := s.DB.WithContext(ctx)
 	getSenderID := func(like model.Like) uuid.UUID { return like.FromID }
 	return privacy.List[model.Like]{
-		Query: db.Where("to_id = ? AND passed = false", viewerID).
-			Where("NOT EXISTS (SELECT FROM likes answer WHERE answer.from_id = likes.to_id AND answer.to_id = likes.from_id)"),
+		// NOT IN hashes the viewer's answers. With NOT EXISTS, PostgreSQL compares every like with every answer.
+		Query:      db.Where("to_id = ? AND passed = false AND from_id NOT IN (SELECT to_id FROM likes WHERE from_id = ?)", viewerID, viewerID),
 		TimeColumn: "created_at",
 		IDColumn:   "id",
 		GetKey:     func(like model.Like) pagination.Key { return pagination.Key{Time: like.CreatedAt, ID: like.ID} },
