@@ -20,6 +20,10 @@ func buyPlus(ctx context.Context, instance *app.App, actorID, _ uuid.UUID) error
 	return instance.Services.Billing.SubmitReceipt(ctx, actorID, fakes.ActiveReceipt)
 }
 
+func recordVisit(ctx context.Context, instance *app.App, actorID, _ uuid.UUID) error {
+	return instance.Services.Auth.RecordActivity(ctx, actorID)
+}
+
 func likeMember(ctx context.Context, instance *app.App, actorID, targetID uuid.UUID) error {
 	_, err := instance.Services.Matches.Like(ctx, actorID, targetID)
 	return err

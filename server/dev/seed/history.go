@@ -1,17 +1,31 @@
 package seed
 
 import (
+	"cmp"
+	"slices"
 	"time"
 
 	"kurinji/server/internal/apitypes"
 )
 
-// history is what the members have done, oldest first. It gives every tab and both staff queues content.
-var history = []struct {
+type event struct {
 	age           time.Duration
 	actor, target string
 	action        action
-}{
+}
+
+// listEvents returns the history and one visit by each member within the last day, oldest first.
+func listEvents(names []string) []event {
+	events := slices.Clone(history)
+	for index, name := range names {
+		events = append(events, event{age: time.Duration(10+2*index*index) * time.Minute, actor: name, action: recordVisit})
+	}
+	slices.SortStableFunc(events, func(first, second event) int { return cmp.Compare(second.age, first.age) })
+	return events
+}
+
+// history is what the members have done, oldest first. It gives every tab and both staff queues content.
+var history = []event{
 	{5 * day, "Senthuran", "", buyPlus},
 	{5 * day, "Oviya", "", updatePrivacy(apitypes.PrivacyUpdate{FirstMove: new(true)})},
 	{5 * day, "Yalini", "Irfan", createMatch},

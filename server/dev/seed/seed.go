@@ -7,6 +7,8 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"maps"
+	"slices"
 	"strings"
 	"time"
 
@@ -79,7 +81,7 @@ func RunIfEmpty(ctx context.Context, settings config.Config, dependencies app.De
 			return err
 		}
 	}
-	for _, event := range history {
+	for _, event := range listEvents(slices.Sorted(maps.Keys(userIDs))) {
 		clock.Advance(clock.Until(now.Add(-event.age)))
 		if err := event.action(ctx, instance, userIDs[event.actor], userIDs[event.target]); err != nil {
 			return fmt.Errorf("event by %s: %w", event.actor, err)
