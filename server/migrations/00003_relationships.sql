@@ -7,7 +7,10 @@ CREATE TABLE likes (
     created_at timestamptz NOT NULL,
     UNIQUE (from_id, to_id)
 );
-CREATE INDEX likes_received ON likes (to_id, passed, created_at, id) INCLUDE (from_id);
+-- Throughout this file, an index that lacks one of a pair's two ids is partial. Otherwise PostgreSQL can
+-- choose it to look up the pair, and read all of a popular member's rows.
+CREATE INDEX likes_recipient ON likes (to_id, from_id);
+CREATE INDEX likes_received ON likes (to_id, created_at, id) INCLUDE (from_id, passed) WHERE NOT passed;
 
 CREATE TABLE matches (
     id             uuid PRIMARY KEY,
@@ -19,7 +22,7 @@ CREATE TABLE matches (
     UNIQUE (user_a, user_b),
     CHECK (user_a < user_b)
 );
-CREATE INDEX matches_user_b ON matches (user_b);
+CREATE INDEX matches_user_b ON matches (user_b, user_a);
 
 -- No index covers a column that a message changes, so each update stays within its page.
 CREATE TABLE conversations (
