@@ -3,7 +3,7 @@ const prettierConfig = require('eslint-config-prettier');
 const { defineConfig } = require('eslint/config');
 const typescript = require('typescript-eslint');
 
-const TEST_FILES = ['**/*.test.ts?(x)', 'test/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test?(.ios|.android).ts?(x)', 'test/**', 'e2e/**'];
 
 /** Forbids imports from the given top-level directories and from dev/, test/ and e2e/. Types may be imported from the store. */
 function forbidImports(files, directories) {

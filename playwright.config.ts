@@ -29,6 +29,7 @@ export default defineConfig({
       executablePath: findChromium(),
       args: [
         '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-video-capture=${path.resolve('e2e/support/selfie.mjpeg')}`,
         '--disable-background-networking',
         '--font-render-hinting=none',
       ],

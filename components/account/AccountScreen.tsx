@@ -45,6 +45,11 @@ export function AccountScreen(): ReactNode {
       <OfflineBanner />
       <ScreenBody>
         <SettingsGroup>
+          <SettingsRow
+            icon="create-outline"
+            label={t('profile.edit.title')}
+            onPress={() => router.push('/edit-profile')}
+          />
           {kinds.map((kind) => (
             <SettingsRow
               key={kind}

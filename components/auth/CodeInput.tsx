@@ -24,7 +24,17 @@ export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactN
   const idleBorderColor = hasError ? colors.error : colors.border;
   return (
     <View>
-      <Row aria-hidden>
+      <BareInput
+        aria-label={t('auth.code.label')}
+        value={value}
+        onChangeText={(text) => onChange(convertToPlainText(text).replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        caretHidden
+        autoFocus
+        style={[StyleSheet.absoluteFill, styles.input]}
+      />
+      <Row aria-hidden style={styles.cells}>
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
           <View
             key={index}
@@ -41,22 +51,13 @@ export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactN
           </View>
         ))}
       </Row>
-      <BareInput
-        aria-label={t('auth.code.label')}
-        value={value}
-        onChangeText={(text) => onChange(convertToPlainText(text).replace(/\D/g, '').slice(0, CODE_LENGTH))}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        caretHidden
-        autoFocus
-        style={[StyleSheet.absoluteFill, styles.input]}
-      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   cell: { flex: 1, minHeight: 60, borderWidth: 1.5, borderRadius: RADII.slot, borderCurve: 'continuous' },
-  // iOS sends no touches, and so no paste menu, to a fully transparent view.
-  input: { opacity: 0.02, fontSize: 1 },
+  cells: { pointerEvents: 'none' },
+  // The text hides behind the first cell. A transparent input would get no touches, and so no paste menu, on iOS.
+  input: { paddingLeft: 12, fontSize: 1 },
 });

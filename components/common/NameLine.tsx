@@ -25,6 +25,7 @@ export function NameLine({ name, age, isVerified, variant = 'button' }: NameLine
       {age !== undefined && (
         <AppText
           variant={containsTamil(name) && variant === 'title' ? 'subtitle' : variant}
+          style={styles.age}
         >{`, ${age}`}</AppText>
       )}
       {isVerified && (
@@ -37,5 +38,6 @@ export function NameLine({ name, age, isVerified, variant = 'button' }: NameLine
 }
 
 const styles = StyleSheet.create({
+  age: { flexShrink: 0 },
   badge: { marginLeft: 6 },
 });

@@ -20,6 +20,7 @@ import { DiscoverHeader } from './DiscoverHeader';
 
 /** Cards within this distance below the screen are rendered early, which loads their photos. */
 const PREFETCH_DISTANCE = 900;
+const MAX_LIST_AGE_MS = 30 * 60_000;
 
 export function DiscoverScreen(): ReactNode {
   return (
@@ -35,8 +36,11 @@ function DiscoverList(): ReactNode {
   const { t } = useTranslation();
   const { filters, answeredIds } = useAppSelector((state) => state.discover);
   const query = api.useDiscoverInfiniteQuery(filters);
-  // A refetch reorders the list, so it would make a member who is reading lose their position.
-  useRefetchOnSync(() => query.isError && query.refetch());
+  // A refetch reorders the list, so a brief reconnect must not make a member who is reading lose their position.
+  useRefetchOnSync(() => {
+    const isStale = Date.now() - (query.fulfilledTimeStamp ?? Infinity) > MAX_LIST_AGE_MS;
+    if (query.isError || isStale) void query.refetch();
+  });
 
   return (
     <PagedList

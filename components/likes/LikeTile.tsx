@@ -9,8 +9,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADII } from '@/constants/layout';
+import { GUTTERS, RADII } from '@/constants/layout';
 import { useColors } from '@/context/ThemeContext';
+import { useContentWidth } from '@/hooks/useContentWidth';
+import { useHasLongText } from '@/hooks/useHasLongText';
 import type { ReceivedLike } from '@/store/api/generated';
 import { getOptionLabel } from '@/utils/options';
 
@@ -19,6 +21,8 @@ import { formatLikedOn, LikeImage } from './LikeImage';
 export function LikeTile({ like }: { like: ReceivedLike }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const hasLongText = useHasLongText();
+  const minHeight = (useContentWidth() / 2 - GUTTERS.tab) * 1.3;
   const { member } = like;
   return (
     <Touchable
@@ -26,22 +30,19 @@ export function LikeTile({ like }: { like: ReceivedLike }): ReactNode {
       onPress={() => router.push(member ? `/members/${member.userId}` : `/received-likes/${like.id}`)}
       style={styles.cell}
     >
-      <LikeImage like={like} style={styles.tile}>
-        {!member && (
+      <LikeImage like={like} style={[styles.tile, { minHeight }]}>
+        {member?.photo?.variant !== 'clear' && (
           <View style={[styles.lock, { backgroundColor: colors.photoControl }]}>
-            <Icon name="lock-closed" size={16} color="plus" />
+            <Icon name={member ? 'eye-off' : 'lock-closed'} size={16} color={member ? 'text' : 'plus'} />
           </View>
         )}
-        <Tag isOverPhoto icon={INTENT_ICONS[like.intent]} text={getOptionLabel(t, 'Intent', like.intent)} />
+        <Tag
+          isOverPhoto
+          icon={hasLongText ? undefined : INTENT_ICONS[like.intent]}
+          text={getOptionLabel(t, 'Intent', like.intent)}
+        />
         <View>
-          {member && (
-            <NameLine
-              variant="header"
-              name={member.displayName}
-              age={like.age}
-              isVerified={like.isVerified}
-            />
-          )}
+          {member && <NameLine name={member.displayName} age={like.age} isVerified={like.isVerified} />}
           <AppText variant="caption" weight="medium">
             {formatLikedOn(t, like)}
           </AppText>
@@ -53,6 +54,6 @@ export function LikeTile({ like }: { like: ReceivedLike }): ReactNode {
 
 const styles = StyleSheet.create({
   cell: { padding: 5 },
-  tile: { aspectRatio: 0.75, justifyContent: 'flex-end', gap: 6, padding: 12, borderRadius: RADII.card },
+  tile: { justifyContent: 'flex-end', gap: 6, padding: 12, borderRadius: RADII.card },
   lock: { position: 'absolute', top: 10, right: 10, padding: 8, borderRadius: RADII.pill },
 });

@@ -18,7 +18,7 @@ export function PlusOffer(): ReactNode {
   const { likeCount } = useCounts();
   if (useHasPlus() || likeCount === 0) return null;
   return (
-    <Card tint="plus" style={[styles.card, !hasLongText && layout.row]}>
+    <Card tint="plusFill" style={[styles.card, !hasLongText && layout.row]}>
       <Row isFilling={!hasLongText}>
         <TitleBlock
           title={t('likes.count', { count: likeCount, total: formatCount(likeCount) })}

@@ -59,7 +59,7 @@ export function MatchPhotos({
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, minHeight: 260, marginVertical: 16 },
-  kolam: { marginHorizontal: -GUTTERS.form, opacity: 0.8 },
+  kolam: { marginHorizontal: -2 * GUTTERS.form, opacity: 0.8 },
   frame: { borderWidth: 3, borderRadius: RADII.sheet },
   left: { marginRight: -6, transform: [{ rotate: '-8deg' }] },
   right: { marginTop: 26, marginLeft: -6, transform: [{ rotate: '8deg' }] },

@@ -7,7 +7,7 @@ import { MemberImage, toMemberPhoto } from '@/components/common/MemberImage';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { layout, Row } from '@/components/ui/Stacks';
+import { Column, layout, Row } from '@/components/ui/Stacks';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, TOUCH_TARGET } from '@/constants/layout';
 import { COMPACT_FONT_SCALE } from '@/constants/typography';
@@ -92,7 +92,14 @@ export function UploadSlot({
               </Touchable>
             </>
           ) : (
-            <ProgressBar label={t('photos.uploading')} fraction={upload.progress} />
+            <Column gap={6}>
+              <AppText
+                aria-hidden
+                variant="small"
+                isCentered
+              >{`${Math.round(upload.progress * 100)}%`}</AppText>
+              <ProgressBar label={t('photos.uploading')} fraction={upload.progress} />
+            </Column>
           )}
         </View>
       </View>

@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,6 +19,7 @@ import { layout, Row } from '@/components/ui/Stacks';
 import { TextAction } from '@/components/ui/TextAction';
 import { useHasPlus, useMe } from '@/context/MeContext';
 import { useIsOffline } from '@/hooks/useConnection';
+import { formatDate } from '@/utils/dates';
 
 import { formatSubscription } from './formatSubscription';
 import { PlanTable } from './PlanTable';
@@ -85,7 +87,10 @@ export function PlansScreen(): ReactNode {
             <OptionCard
               key={plan.id}
               title={plan.title}
-              description={t('plans.price', { price: plan.monthlyPrice })}
+              description={t('plans.price', {
+                price: plan.monthlyPrice,
+                date: formatDate(t, dayjs().add(1, 'month').toISOString()),
+              })}
               isSelected={index === selectedIndex}
               onPress={() => setSelectedIndex(index)}
             />

@@ -51,9 +51,11 @@ export function ProfileCover({
       )}
       <Row gap={6} style={styles.bottomRow}>
         <ProfileHeadline profile={profile} />
-        {otherPhotos.slice(width < NARROW_WIDTH ? -1 : -MAX_THUMBNAIL_COUNT).map((photo, index) => (
-          <MemberImage key={index} photo={photo} size="thumbnail" style={styles.thumbnail} />
-        ))}
+        <Row gap={6}>
+          {otherPhotos.slice(width < NARROW_WIDTH ? -1 : -MAX_THUMBNAIL_COUNT).map((photo, index) => (
+            <MemberImage key={index} photo={photo} size="thumbnail" style={styles.thumbnail} />
+          ))}
+        </Row>
       </Row>
     </MemberImage>
   );
@@ -61,6 +63,7 @@ export function ProfileCover({
 
 const styles = StyleSheet.create({
   cover: { gap: 22, padding: 16 },
-  bottomRow: { alignItems: 'flex-end' },
+  // A long name takes the whole width, and the thumbnails move above it.
+  bottomRow: { flexWrap: 'wrap-reverse', alignItems: 'flex-start' },
   thumbnail: { width: 44, height: 54, borderRadius: RADII.tile },
 });

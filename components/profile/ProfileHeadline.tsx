@@ -14,7 +14,7 @@ export function ProfileHeadline({ profile }: { profile: MemberProfile }): ReactN
   const distance =
     profile.distanceKm && t('common.kilometres', { distance: profile.distanceKm.toLocaleString('en') });
   return (
-    <Column gap={2} isFilling>
+    <Column gap={2} style={[layout.grow, layout.shrink]}>
       <NameLine
         variant="title"
         name={profile.displayName}

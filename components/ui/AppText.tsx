@@ -8,7 +8,7 @@ import { useColors } from '@/context/ThemeContext';
 import { containsTamil } from '@/utils/text';
 
 const LARGE_SIZE = 28;
-const MEDIUM_SIZE = 16;
+const MEDIUM_SIZE = 15;
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;

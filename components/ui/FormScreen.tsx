@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { GUTTERS } from '@/constants/layout';
 
@@ -25,11 +26,23 @@ export function FormScreen({
   footer,
   children,
 }: FormScreenProps): ReactNode {
+  const body = useRef<ScrollView>(null);
+  const questionHeight = useRef(0);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+
+  // On a small phone the keyboard leaves room for the question or the input. This scrolls only as far as needed.
+  const revealInput = (): void => {
+    if (isKeyboardVisible) body.current?.scrollTo({ y: questionHeight.current });
+  };
   return (
     <Screen>
       <View style={styles.header}>{header}</View>
-      <ScreenBody gutter="form">
-        <Column gap={10} style={styles.question}>
+      <ScreenBody ref={body} gutter="form" onLayout={revealInput} onContentSizeChange={revealInput}>
+        <Column
+          gap={10}
+          onLayout={({ nativeEvent }) => (questionHeight.current = nativeEvent.layout.height)}
+          style={styles.question}
+        >
           <AppText role="heading" variant="heading">
             {heading}
           </AppText>
@@ -44,5 +57,5 @@ export function FormScreen({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: GUTTERS.form - GUTTERS.tab },
-  question: { paddingTop: 16, paddingBottom: 16 },
+  question: { paddingVertical: 16 },
 });

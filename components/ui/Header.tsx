@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { GUTTERS, TOUCH_TARGET } from '@/constants/layout';
+import { useColors } from '@/context/ThemeContext';
 import { goBack } from '@/utils/navigation';
 
 import { AppText } from './AppText';
@@ -15,13 +16,28 @@ interface HeaderProps {
   children?: ReactNode;
   action?: ReactNode;
   isModal?: boolean;
+  hasBorder?: boolean;
   onBack?: () => void;
 }
 
-export function Header({ title, children, action, isModal, onBack = goBack }: HeaderProps): ReactNode {
+export function Header({
+  title,
+  children,
+  action,
+  isModal,
+  hasBorder,
+  onBack = goBack,
+}: HeaderProps): ReactNode {
+  const colors = useColors();
   const { t } = useTranslation();
   return (
-    <Row gap={12} style={styles.header}>
+    <Row
+      gap={12}
+      style={[
+        styles.header,
+        hasBorder && { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
+      ]}
+    >
       <IconButton
         icon={isModal ? 'close' : 'arrow-back'}
         label={t(isModal ? 'common.close' : 'common.back')}

@@ -1,11 +1,12 @@
 import { getSvgPath } from 'figma-squircle';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { type ColorName, getTint } from '@/constants/colors';
 import { useColors } from '@/context/ThemeContext';
 
+import { SurfaceContext } from './Card';
 import { Icon, type IconName } from './Icon';
 import { layout } from './Stacks';
 
@@ -13,13 +14,14 @@ interface IconTileProps {
   icon: IconName;
   size?: number;
   color?: ColorName;
-  /** Defaults to surface 2 behind a plain icon, and to a tint of `color` behind a coloured one. */
+  /** Defaults to the next grey behind a plain icon, and to a tint of `color` behind a coloured one. */
   fill?: ColorName;
 }
 
 export function IconTile({ icon, size = 32, color = 'text', fill }: IconTileProps): ReactNode {
   const colors = useColors();
-  const defaultFill = color === 'text' ? colors.surface2 : getTint(colors[color]);
+  const neutralFill = use(SurfaceContext) === 'surface1' ? colors.surface2 : colors.border;
+  const defaultFill = color === 'text' ? neutralFill : getTint(colors[color]);
   const path = getSvgPath({ width: size, height: size, cornerRadius: size * 0.31, cornerSmoothing: 0.8 });
   return (
     <View aria-hidden style={{ width: size, height: size }}>

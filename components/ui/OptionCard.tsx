@@ -38,6 +38,7 @@ export function OptionCard({
   isDisabled,
 }: OptionCardProps): ReactNode {
   const colors = useColors();
+  const hasLargeIcon = icon !== undefined && !shortcutKey;
   return (
     <Touchable
       role={isCheckbox ? 'checkbox' : 'radio'}
@@ -59,15 +60,15 @@ export function OptionCard({
       {icon && (
         <IconTile
           icon={icon}
-          size={shortcutKey ? 32 : TOUCH_TARGET}
+          size={hasLargeIcon ? TOUCH_TARGET : undefined}
           color={isSelected ? 'background' : 'text'}
-          fill={isSelected ? 'text' : 'surface2'}
+          fill={isSelected ? 'text' : undefined}
         />
       )}
       <TitleBlock
         title={title}
         description={description}
-        weight={description === undefined ? 'medium' : 'bold'}
+        weight={description === undefined && !hasLargeIcon ? 'medium' : 'bold'}
       />
       {shortcutKey && <KeyCap name={shortcutKey} />}
       <SelectionMark isSelected={isSelected} isCheckbox={isCheckbox} />

@@ -73,7 +73,7 @@ export function OverlayHost({ scope, children }: OverlayHostProps): ReactNode {
         <Snackbar
           key={toast.key}
           visible
-          duration={TOAST_DURATION_MS}
+          duration={toast.action ? 2 * TOAST_DURATION_MS : TOAST_DURATION_MS}
           onDismiss={() => setToast(undefined)}
           action={
             toast.action && { ...toast.action, textColor: colors.background, labelStyle: styles.actionLabel }

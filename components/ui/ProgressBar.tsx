@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { getTintBorder } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
 import { useColors } from '@/context/ThemeContext';
 
@@ -19,7 +20,7 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.bar, { backgroundColor: colors.border }]}
+      style={[styles.bar, { backgroundColor: getTintBorder(colors.secondary) }]}
     >
       <Animated.View style={[styles.bar, { backgroundColor: colors.text }, fillStyle]} />
     </View>

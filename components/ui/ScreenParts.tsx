@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+import type { ComponentPropsWithRef, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { GUTTERS } from '@/constants/layout';
 import { useColors } from '@/context/ThemeContext';
@@ -16,7 +16,7 @@ export function ScreenBody({
   children,
   gutter = 'tab',
   ...props
-}: ScreenPartProps & ScrollViewProps): ReactNode {
+}: ScreenPartProps & ComponentPropsWithRef<typeof ScrollView>): ReactNode {
   return (
     <ScrollView
       tabIndex={0}

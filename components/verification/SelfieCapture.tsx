@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/common/ErrorState';
-import { PermissionNotice } from '@/components/common/PermissionNotice';
+import { OpenSettingsButton } from '@/components/common/PermissionNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/IconTile';
 import { Note } from '@/components/ui/Note';
 import { ScreenBody, ScreenFooter } from '@/components/ui/ScreenParts';
@@ -45,11 +46,13 @@ export function SelfieCapture({ onSubmitted }: { onSubmitted: () => void }): Rea
   if (isDenied)
     return (
       <ScreenBody>
-        <PermissionNotice
-          icon="camera-outline"
+        <EmptyState
+          kolam="small"
           title={t('verification.cameraDenied.title')}
           description={t('verification.cameraDenied.description')}
-        />
+        >
+          <OpenSettingsButton />
+        </EmptyState>
       </ScreenBody>
     );
   if (selfie.gestureError)

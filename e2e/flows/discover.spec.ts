@@ -1,4 +1,5 @@
-import { expect } from '@playwright/test';
+import { expect, type Response } from '@playwright/test';
+import { Account, API_URL } from '../support/Account';
 
 import { getFilterState, test } from '../support/fixtures';
 import { createMember } from '../support/members';
@@ -37,4 +38,21 @@ test('liking back a masked like makes a match', async ({ openApp }) => {
   await app.press('discover.like');
 
   await expect(app.findText('Iniyan likes you too')).toBeVisible();
+});
+
+test('the first Discover screen downloads less than 400 KB', async ({ openApp }) => {
+  const responses: Response[] = [];
+  const app = await openApp({
+    account: await Account.signIn('senthuran@example.com'),
+    preparePage: (page) =>
+      page.on('response', (response) => response.url().startsWith(API_URL) && responses.push(response)),
+  });
+  await app.findText('Abirami').waitFor();
+  await expect.poll(() => app.page.locator('img').count()).toBeGreaterThanOrEqual(6);
+
+  const sizes = await Promise.all(responses.map((response) => response.request().sizes()));
+
+  const byteCount = sizes.reduce((sum, { responseBodySize }) => sum + responseBodySize, 0);
+  console.log(`First Discover screen: ${Math.round(byteCount / 1000)} KB in ${sizes.length} responses`);
+  expect(byteCount).toBeLessThan(400_000);
 });

@@ -7,6 +7,7 @@ import { type AppOptions, test } from '../support/fixtures';
 import { type DemoName, getDemoAccount } from './demoLogins';
 
 const SETTLE_TIME_MS = 1200;
+const PHONE_WIDTH = 390;
 const NARROW_VIEWPORT = { width: 320, height: 700 };
 
 export interface Scene extends AppOptions {
@@ -29,6 +30,13 @@ async function replaceResponses(page: Page, responses: NonNullable<Scene['respon
   }
 }
 
+/** Gives a phone-sized page the status bar and home indicator of a phone. */
+async function emulateSafeArea(page: Page): Promise<void> {
+  if (page.viewportSize()?.width !== PHONE_WIDTH) return;
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 40, bottom: 22 } });
+}
+
 async function capturePage(page: Page, fileName: string): Promise<void> {
   await page.waitForTimeout(SETTLE_TIME_MS);
   await page.screenshot({ path: `screenshots/${fileName}.png` });
@@ -46,7 +54,7 @@ function defineCapture(fileName: string, scene: Scene, hasLightTheme: boolean): 
       ...scene,
       ...(await scene.arrange?.()),
       browser: { deviceScaleFactor: 2, ...scene.browser },
-      preparePage: (page) => replaceResponses(page, scene.responses ?? {}),
+      preparePage: (page) => emulateSafeArea(page).then(() => replaceResponses(page, scene.responses ?? {})),
     });
     await app.page.getByRole('button').or(app.page.getByRole('tab')).first().waitFor();
     await scene.act?.(app);

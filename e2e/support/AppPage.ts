@@ -79,6 +79,9 @@ export class AppPage {
   }
 
   async fill(key: ParseKeys, text: string): Promise<void> {
-    await this.findControl('textbox', String(this.t(key))).fill(text);
+    const input = this.findControl('textbox', String(this.t(key)));
+    // Unlike fill, a click waits for a sheet to stop moving.
+    await input.click();
+    await input.fill(text);
   }
 }

@@ -21,7 +21,7 @@ export interface AppOptions {
   storedState?: Partial<RootState>;
   browser?: BrowserContextOptions;
   /** Runs before the app loads. */
-  preparePage?: (page: Page) => Promise<void>;
+  preparePage?: (page: Page) => unknown;
 }
 
 /** Runs in the browser before the app. A reload keeps what the app has stored since. */

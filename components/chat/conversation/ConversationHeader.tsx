@@ -52,6 +52,7 @@ export function ConversationHeader({
 
   return (
     <Header
+      hasBorder
       action={
         <IconButton
           icon="ellipsis-horizontal"

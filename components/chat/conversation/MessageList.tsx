@@ -15,6 +15,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { MatchIntroduction } from './MatchIntroduction';
 import { MessageItem } from './MessageItem';
 import { buildMessageRows, type MessageRow } from './messageRows';
+import { MessagesSkeleton } from './MessagesSkeleton';
 
 export function MessageList({ conversation }: { conversation: Conversation }): ReactNode {
   const dispatch = useAppDispatch();
@@ -46,7 +47,11 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
     const isHistoryMissing = !query.data && lastMessage !== undefined;
     return (
       <ScreenBody>
-        {isHistoryMissing ? <QueryFallback query={query} /> : member && <MatchIntroduction member={member} />}
+        {isHistoryMissing ? (
+          <QueryFallback query={query} skeleton={<MessagesSkeleton />} />
+        ) : (
+          member && <MatchIntroduction member={member} />
+        )}
       </ScreenBody>
     );
   }

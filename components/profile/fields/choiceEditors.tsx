@@ -6,7 +6,7 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import type { IconName } from '@/components/ui/Icon';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { ENUM_VALUES } from '@/constants/schema.generated';
-import type { Intent, ProfileInput } from '@/store/api/generated';
+import type { Gender, Intent, ProfileInput } from '@/store/api/generated';
 import { listOptions, toggleValue } from '@/utils/options';
 
 export const INTENT_ICONS: Record<Intent, IconName> = {
@@ -15,6 +15,7 @@ export const INTENT_ICONS: Record<Intent, IconName> = {
   open: 'trail-sign-outline',
 };
 
+const GENDER_ICONS: Record<Gender, IconName> = { woman: 'female', man: 'male', nonbinary: 'transgender' };
 const REQUIRED = { required: true };
 
 export function GenderEditor(): ReactNode {
@@ -23,6 +24,7 @@ export function GenderEditor(): ReactNode {
   return listOptions(t, 'Gender').map(({ value, label }) => (
     <OptionCard
       key={value}
+      icon={GENDER_ICONS[value]}
       title={label}
       isSelected={field.value === value}
       onPress={() => field.onChange(value)}
@@ -37,6 +39,7 @@ export function InterestedInEditor(): ReactNode {
     <OptionCard
       key={gender}
       isCheckbox
+      icon={GENDER_ICONS[gender]}
       title={t(`profile.interestedIn.${gender}`)}
       isSelected={field.value.includes(gender)}
       onPress={() => field.onChange(toggleValue(field.value, gender))}

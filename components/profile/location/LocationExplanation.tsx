@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PermissionNotice } from '@/components/common/PermissionNotice';
+import { ShieldRings } from '@/components/privacy/ShieldRings';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 
 import type { LocationFailure } from './useLocationSharing';
@@ -10,6 +11,7 @@ export function LocationExplanation({ failure }: { failure: LocationFailure | un
   const { t } = useTranslation();
   return (
     <>
+      {!failure && <ShieldRings fraction={0} label={t('common.kilometres', { distance: 1 })} />}
       {failure && (
         <PermissionNotice
           icon="location-outline"
