@@ -68,8 +68,8 @@ CREATE TABLE profiles (
 CREATE INDEX profiles_by_activity
     ON profiles (gender, activity_rank, user_id, trait_bits, birth_date, city_id, verified, country) WHERE is_published;
 CREATE INDEX profiles_by_cell
-    ON profiles (grid_cell, gender, activity_rank, user_id, trait_bits, birth_date, city_id, verified, country)
-    INCLUDE (position_x, position_y, position_z) WHERE is_published;
+    ON profiles (grid_cell, gender, activity_rank, user_id, position_z, position_x, position_y,
+        trait_bits, birth_date, city_id, verified, country) WHERE is_published;
 
 CREATE TABLE photos (
     id          uuid PRIMARY KEY,

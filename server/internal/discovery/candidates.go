@@ -9,7 +9,6 @@ import (
 
 	"kurinji/server/internal/apitypes"
 	"kurinji/server/internal/database"
-	"kurinji/server/internal/geo"
 	"kurinji/server/internal/model"
 )
 
@@ -56,8 +55,7 @@ func (s search) selectWindow(db *gorm.DB, bounds windowBounds) *gorm.DB {
 
 	// Distances are shown rounded, so one that is shown as the limit still passes.
 	center, radiusKm := s.viewer.GetPosition(), float64(*s.filters.MaxDistanceKm)+0.5
-	x, y, z := center.UnitVector()
-	scan = scan.Where("grid_cell = scanned_cell AND position_x * ? + position_y * ? + position_z * ? > ?", x, y, z, geo.GetMinDotProduct(radiusKm))
+	scan = requireDistance(scan.Where("grid_cell = scanned_cell"), *center, radiusKm)
 	return takeWindow(db.Table("unnest(?::text[]) scanned_gender, unnest(?::integer[]) scanned_cell, LATERAL (?) scan",
 		s.viewer.InterestedIn, pq.Array(center.ListGridCells(radiusKm)), scan))
 }

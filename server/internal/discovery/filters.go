@@ -1,6 +1,7 @@
 package discovery
 
 import (
+	"math"
 	"strings"
 	"time"
 
@@ -8,6 +9,7 @@ import (
 
 	"kurinji/server/internal/apitypes"
 	"kurinji/server/internal/apperror"
+	"kurinji/server/internal/geo"
 	"kurinji/server/internal/model"
 )
 
@@ -59,6 +61,19 @@ func requireAnyTrait[Value ~string](query *gorm.DB, values *[]Value) *gorm.DB {
 	return query.
 		Where("trait_bits & (SELECT encode_traits(?::text[])) <> 0", traits).
 		Where("trait_bits >= (SELECT bits & -bits FROM encode_traits(?::text[]) bits)", traits)
+}
+
+// requireDistance keeps the profiles within radiusKm of center. The bounding box is redundant,
+// but an index can test it, which matters when a large city shares a grid cell with the circle.
+func requireDistance(query *gorm.DB, center geo.Point, radiusKm float64) *gorm.DB {
+	x, y, z := center.UnitVector()
+	minDotProduct := geo.GetMinDotProduct(radiusKm)
+	chord := math.Sqrt(2 - 2*minDotProduct)
+	return query.
+		Where("position_x * ? + position_y * ? + position_z * ? > ?", x, y, z, minDotProduct).
+		Where("position_x BETWEEN ? AND ?", x-chord, x+chord).
+		Where("position_y BETWEEN ? AND ?", y-chord, y+chord).
+		Where("position_z BETWEEN ? AND ?", z-chord, z+chord)
 }
 
 // getLatestBirthDate returns the date of birth of the youngest person who is age years old.
