@@ -36,7 +36,8 @@ function updateConversationList(message: Message): AppThunk {
         data.pages[0]?.items.unshift(conversation);
       }),
     );
-    if (!isListed)
+    // A first message changes who may write, also when the list was fetched just after it.
+    if (!isListed || message.sequence === 1)
       dispatch(
         api.util.invalidateTags(['ConversationList', { type: 'Conversation', id: message.conversationId }]),
       );
