@@ -89,5 +89,9 @@ captureStates({
     act: (app) => app.fill('chat.messageLabel', repeatToLength(2100)),
   },
   'chats-longest': { ...LONG_CONVERSATION, act: (app) => app.page.goto('/chats') },
+  'chats-paused': {
+    path: '/chats',
+    arrange: async () => ({ account: await createMember({ privacy: { paused: true } }) }),
+  },
   'chats-empty': { path: '/chats', arrange: async () => ({ account: await createMember() }) },
 });

@@ -5,12 +5,14 @@ import { StyleSheet } from 'react-native';
 
 import { PagedList } from '@/components/common/PagedList';
 import { StatusBanners } from '@/components/plans/StatusBanners';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Column } from '@/components/ui/Stacks';
+import { useMe } from '@/context/MeContext';
 import { useCounts } from '@/hooks/useCounts';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { api } from '@/store/api';
@@ -35,6 +37,7 @@ function getRowType(row: ChatsRow): string {
 export function ChatsScreen(): ReactNode {
   const { t } = useTranslation();
   const { messageRequestCount } = useCounts();
+  const isPaused = useMe().privacy.paused;
   const [areRequestsExpanded, setAreRequestsExpanded] = useState(false);
   const matchesQuery = api.useConversationsInfiniteQuery('new_matches');
   const requestsQuery = api.useMessageRequestsInfiniteQuery();
@@ -84,6 +87,14 @@ export function ChatsScreen(): ReactNode {
     <Screen isTab>
       <TabHeader title={t('shell.tabs.chats')} />
       <StatusBanners />
+      {isPaused && (
+        <Banner
+          icon="pause"
+          color="accentText"
+          text={t('chat.paused')}
+          onPress={() => router.push('/privacy')}
+        />
+      )}
       <PagedList
         query={{ ...conversationsQuery, refetch }}
         data={rows}
