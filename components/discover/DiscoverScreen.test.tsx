@@ -5,6 +5,7 @@ import { device } from '@/test/device';
 import { buildPage, buildPrivacy, buildProfile } from '@/test/fixtures';
 import {
   advanceTime,
+  changeAppState,
   moveSlider,
   pressButton,
   pressControl,
@@ -70,6 +71,19 @@ describe('the list', () => {
     await pullToRefresh();
 
     expect(screen.getByText('Arul')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [5, 1],
+    [31, 2],
+  ])('after %d minutes in the background, the list has been loaded %d times', async (minutes, expected) => {
+    await renderApp();
+    await changeAppState('background');
+    jest.setSystemTime(Date.now() + minutes * 60_000);
+
+    await changeAppState('active');
+
+    expect(fakeApi.listRequests('GET /discover')).toHaveLength(expected);
   });
 
   test('a request that times out offers Retry', async () => {
