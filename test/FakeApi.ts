@@ -13,7 +13,7 @@ const STATUS_BY_CODE: Partial<Record<ErrorCode, number>> = {
 /** A method and a path, such as "GET /me". With a query string, it matches only that query. */
 type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
 
-export interface FakeRequest<Body = unknown> {
+interface FakeRequest<Body = unknown> {
   route: string;
   query: Record<string, string>;
   body: Body;

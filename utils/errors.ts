@@ -5,7 +5,7 @@ import type { ApiError, ErrorCode } from '@/store/api/generated';
 
 import { countCharacters } from './text';
 
-export type RequestErrorCode = ErrorCode | 'network';
+type RequestErrorCode = ErrorCode | 'network';
 
 /** The server's error, or `network` when no answer arrived. */
 export type RequestError = Omit<ApiError, 'code'> & { code: RequestErrorCode };

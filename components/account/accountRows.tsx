@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '@/components/ui/ConfirmDialog';
+import { useConfirmedAction } from '@/components/common/useConfirmedAction';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { useAction } from '@/hooks/useAction';
 import { useIsOffline } from '@/hooks/useConnection';
@@ -40,27 +40,31 @@ export function DeleteAccountRow(): ReactNode {
 export function SignOutEverywhereRow(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
-  const { run } = useAction();
+  const confirmAndRun = useConfirmedAction();
   const [signOutEverywhere] = api.useSignOutEverywhereMutation();
   const label = t('account.signOutEverywhere.label');
 
-  const confirmSignOut = async (): Promise<void> => {
-    const question = {
-      title: label,
-      description: t('account.signOutEverywhere.description'),
-      confirmLabel: t('account.signOut.label'),
-    };
-    if (!(await confirm({ ...question, icon: 'phone-portrait-outline', isDestructive: true }))) return;
+  const endAllSessions = async (): Promise<void> => {
     await signOutEverywhere().unwrap();
     dispatch(sessionEnded());
   };
+  const confirmSignOut = (): void =>
+    confirmAndRun(
+      {
+        icon: 'phone-portrait-outline',
+        title: label,
+        description: t('account.signOutEverywhere.description'),
+        confirmLabel: t('account.signOut.label'),
+        isDestructive: true,
+      },
+      endAllSessions,
+    );
   return (
     <SettingsRow
       icon="phone-portrait-outline"
       label={label}
       isDisabled={useIsOffline()}
-      onPress={() => run(confirmSignOut)}
+      onPress={confirmSignOut}
     />
   );
 }

@@ -16,9 +16,8 @@ import { OnboardingHeader } from './OnboardingHeader';
 import { PhotosStep } from './PhotosStep';
 import { PrivacyStep } from './PrivacyStep';
 import { PublishStep } from './PublishStep';
-import { ONBOARDING_STEPS, type OnboardingStep } from './steps';
+import { canSkipStep, ONBOARDING_STEPS, type OnboardingStep } from './steps';
 
-const OPTIONAL_STEPS: OnboardingStep[] = ['religion', 'familyValues', 'about'];
 const LAST_PROFILE_STEP: OnboardingStep = 'about';
 const OTHER_STEPS = {
   location: LocationStep,
@@ -52,14 +51,9 @@ export function OnboardingScreen(): ReactNode {
     if (step === LAST_PROFILE_STEP) await saveProfile({ profileInput }).unwrap();
     openNextStep();
   };
-  const isAnswered =
-    step === 'religion' ? answers.details?.religion : answers[step as 'familyValues' | 'about'];
-  const canSkip = OPTIONAL_STEPS.includes(step) && !isAnswered;
+  const skipStep = (): void => run(() => submitAnswers(answers as ProfileInput));
   const header = (
-    <OnboardingHeader
-      index={index}
-      onSkip={canSkip ? () => run(() => submitAnswers(answers as ProfileInput)) : undefined}
-    />
+    <OnboardingHeader index={index} onSkip={canSkipStep(step, answers) ? skipStep : undefined} />
   );
 
   if (isProfileField(step)) {

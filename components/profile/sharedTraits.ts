@@ -5,7 +5,7 @@ import type { SharedTraits } from '@/store/api/generated';
 import { formatList } from '@/utils/format';
 import { getOptionLabel } from '@/utils/options';
 
-export interface Reason {
+interface Reason {
   icon: IconName;
   text: string;
 }

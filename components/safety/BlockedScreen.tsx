@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { PagedList } from '@/components/common/PagedList';
 import { RemovableEntry } from '@/components/common/RemovableEntry';
-import { useConfirm } from '@/components/ui/ConfirmDialog';
+import { useConfirmedAction } from '@/components/common/useConfirmedAction';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { useAction } from '@/hooks/useAction';
 import { useRefetchOnSync } from '@/hooks/useConnection';
 import { api } from '@/store/api';
 import { listItems } from '@/store/api/lists';
@@ -16,21 +15,22 @@ import { formatDate } from '@/utils/dates';
 
 export function BlockedScreen(): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const { run } = useAction();
+  const confirmAndRun = useConfirmedAction();
   const query = api.useBlocksInfiniteQuery();
   useRefetchOnSync(query.refetch);
   const [unblockMember] = api.useUnblockMemberMutation();
 
-  const confirmUnblock = async (blockId: string): Promise<void> => {
-    const question = {
-      title: t('safety.unblock.title'),
-      description: t('safety.unblock.description'),
-      confirmLabel: t('safety.unblock.label'),
-    };
-    if (await confirm({ ...question, icon: 'person-add-outline' }))
-      run(() => unblockMember({ blockId }).unwrap(), t('safety.unblock.done'));
-  };
+  const confirmUnblock = (blockId: string): void =>
+    confirmAndRun(
+      {
+        icon: 'person-add-outline',
+        title: t('safety.unblock.title'),
+        description: t('safety.unblock.description'),
+        confirmLabel: t('safety.unblock.label'),
+      },
+      () => unblockMember({ blockId }).unwrap(),
+      t('safety.unblock.done'),
+    );
   return (
     <Screen>
       <Header title={t('safety.blocked.title')} />
@@ -44,7 +44,7 @@ export function BlockedScreen(): ReactNode {
             title={item.displayName ?? t('common.hiddenMember')}
             description={formatDate(t, item.createdAt)}
             actionLabel={t('safety.unblock.label')}
-            onRemove={() => void confirmUnblock(item.id)}
+            onRemove={() => confirmUnblock(item.id)}
           />
         )}
         empty={

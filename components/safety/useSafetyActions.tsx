@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '@/components/ui/ConfirmDialog';
+import { useConfirmedAction } from '@/components/common/useConfirmedAction';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import type { SettingsRowProps } from '@/components/ui/SettingsRow';
 import { useOverlays } from '@/context/OverlayContext';
-import { useAction } from '@/hooks/useAction';
 import { useIsOffline } from '@/hooks/useConnection';
 import { memberRemoved } from '@/store/actions';
 import { api } from '@/store/api';
@@ -38,8 +37,7 @@ export function useSafetyActions({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { showOverlay } = useOverlays();
-  const confirm = useConfirm();
-  const { run } = useAction();
+  const confirmAndRun = useConfirmedAction();
   const isOffline = useIsOffline();
   const [blockMember] = api.useBlockMemberMutation();
 
@@ -48,24 +46,27 @@ export function useSafetyActions({
     onBlocked?.();
     dispatch(memberRemoved(userId));
   };
-  const offerBlock = async (title: string, cancelLabel: string): Promise<void> => {
-    const question = {
-      title,
-      description: t('safety.block.description'),
-      confirmLabel: t('safety.block.label'),
-      cancelLabel,
-    };
-    if (await confirm({ ...question, icon: 'ban-outline', isDestructive: true }))
-      run(sendBlock, t('safety.block.done'));
-  };
+  const offerBlock = (title: string, cancelLabel: string): void =>
+    confirmAndRun(
+      {
+        icon: 'ban-outline',
+        title,
+        description: t('safety.block.description'),
+        confirmLabel: t('safety.block.label'),
+        cancelLabel,
+        isDestructive: true,
+      },
+      sendBlock,
+      t('safety.block.done'),
+    );
 
-  const confirmBlock = (): void => void offerBlock(t('safety.block.title'), t('common.cancel'));
+  const confirmBlock = (): void => offerBlock(t('safety.block.title'), t('common.cancel'));
   const openReport = (): void =>
     showOverlay((close) => (
       <ReportSheet
         target={reference}
         onClose={close}
-        onReported={() => void offerBlock(t('safety.report.offerBlock'), t('common.notNow'))}
+        onReported={() => offerBlock(t('safety.report.offerBlock'), t('common.notNow'))}
       />
     ));
 

@@ -10,7 +10,7 @@ import { containsTamil } from '@/utils/text';
 const LARGE_SIZE = 28;
 const MEDIUM_SIZE = 15;
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorName;

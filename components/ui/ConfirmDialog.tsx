@@ -13,7 +13,7 @@ import { ButtonRow } from './ButtonRow';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 
-interface Question {
+export interface Question {
   icon: IconName;
   title: string;
   description: string;

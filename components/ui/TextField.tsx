@@ -11,7 +11,7 @@ import { useCardStyle } from './Card';
 import { Note } from './Note';
 import { Column } from './Stacks';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   value: string;
   errorText?: string;

@@ -15,7 +15,7 @@ interface DiscoverState {
   answeredIds: string[];
 }
 
-export type FilterSelection = Pick<DiscoverState, 'filters' | 'cityName'>;
+type FilterSelection = Pick<DiscoverState, 'filters' | 'cityName'>;
 
 const initialState: DiscoverState = { filters: {}, answeredIds: [] };
 

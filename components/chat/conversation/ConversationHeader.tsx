@@ -5,16 +5,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/common/Avatar';
 import { NameLine } from '@/components/common/NameLine';
+import { useConfirmedAction } from '@/components/common/useConfirmedAction';
 import { useSafetyActions } from '@/components/safety/useSafetyActions';
 import { AppText } from '@/components/ui/AppText';
-import { useConfirm } from '@/components/ui/ConfirmDialog';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import type { SettingsRowProps } from '@/components/ui/SettingsRow';
 import { layout } from '@/components/ui/Stacks';
 import { Touchable } from '@/components/ui/Touchable';
 import { TOUCH_TARGET } from '@/constants/layout';
-import { useAction } from '@/hooks/useAction';
 import { api } from '@/store/api';
 import type { Conversation } from '@/store/api/generated';
 import { formatPresence } from '@/utils/format';
@@ -25,8 +24,7 @@ export function ConversationHeader({
   conversation: Conversation;
 }): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const { run } = useAction();
+  const confirmAndRun = useConfirmedAction();
   const safety = useSafetyActions({
     reference: { kind: 'conversation', id },
     userId: member?.userId,
@@ -36,18 +34,20 @@ export function ConversationHeader({
   const endLabel = t(isMatch ? 'chat.unmatch.label' : 'chat.unmatch.endChat');
 
   const openProfile = (): void => router.push(`/members/${member?.userId}`);
-  const endConversation = async (): Promise<void> => {
-    const question = {
-      title: t('chat.unmatch.title'),
-      description: t('chat.unmatch.description'),
-      confirmLabel: endLabel,
-    };
-    if (await confirm({ ...question, icon: 'heart-dislike-outline', isDestructive: true }))
-      run(() => unmatch({ conversationId: id }).unwrap());
-  };
+  const endConversation = (): void =>
+    confirmAndRun(
+      {
+        icon: 'heart-dislike-outline',
+        title: t('chat.unmatch.title'),
+        description: t('chat.unmatch.description'),
+        confirmLabel: endLabel,
+        isDestructive: true,
+      },
+      () => unmatch({ conversationId: id }).unwrap(),
+    );
   const menuItems: SettingsRowProps[] = [
     { icon: 'person-outline', label: t('chat.viewProfile'), onPress: openProfile },
-    { icon: 'heart-dislike-outline', label: endLabel, onPress: () => void endConversation() },
+    { icon: 'heart-dislike-outline', label: endLabel, onPress: endConversation },
   ];
 
   return (

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import type { ErrorCode, Message } from '@/store/api/generated';
 import type { OutboxMessage } from '@/store/slices/outbox';
 
-export type DeliveryState = 'sending' | 'sent' | 'read' | 'received';
+type DeliveryState = 'sending' | 'sent' | 'read' | 'received';
 
 /** A bubble's props. All are primitives, so an unchanged bubble does not render again. */
 export interface MessageRow {

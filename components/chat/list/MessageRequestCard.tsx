@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RequestCard } from '@/components/common/RequestCard';
+import { useConfirmedAction } from '@/components/common/useConfirmedAction';
 import { useRevealNotice } from '@/components/privacy/useRevealNotice';
 import { useSafetyActions } from '@/components/safety/useSafetyActions';
 import { Button } from '@/components/ui/Button';
-import { useConfirm } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { layout, Row } from '@/components/ui/Stacks';
 import { useAction } from '@/hooks/useAction';
@@ -20,7 +20,7 @@ export function MessageRequestCard({
   request: MessageRequest;
 }): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmAndRun = useConfirmedAction();
   const confirmReveal = useRevealNotice();
   const { run, isBusy } = useAction();
   const isDisabled = useIsOffline() || isBusy;
@@ -36,15 +36,18 @@ export function MessageRequestCard({
     const { conversationId } = await acceptMessageRequest({ requestId: id }).unwrap();
     router.push(`/conversations/${conversationId}`);
   };
-  const declineRequest = async (): Promise<void> => {
-    const question = {
-      title: t('chat.decline.title'),
-      description: t('chat.decline.description'),
-      confirmLabel: t('chat.decline.label'),
-    };
-    if (await confirm({ ...question, icon: 'close-circle-outline', isDestructive: true }))
-      run(() => declineMessageRequest({ requestId: id }).unwrap(), t('chat.decline.done'));
-  };
+  const declineRequest = (): void =>
+    confirmAndRun(
+      {
+        icon: 'close-circle-outline',
+        title: t('chat.decline.title'),
+        description: t('chat.decline.description'),
+        confirmLabel: t('chat.decline.label'),
+        isDestructive: true,
+      },
+      () => declineMessageRequest({ requestId: id }).unwrap(),
+      t('chat.decline.done'),
+    );
 
   return (
     <RequestCard member={member} text={firstText} createdAt={createdAt}>
@@ -55,7 +58,7 @@ export function MessageRequestCard({
           isCompact
           label={t('chat.decline.label')}
           isDisabled={isDisabled}
-          onPress={() => void declineRequest()}
+          onPress={declineRequest}
           style={layout.fill}
         />
         <Button

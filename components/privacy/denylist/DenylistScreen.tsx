@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { PagedList } from '@/components/common/PagedList';
 import { RemovableEntry } from '@/components/common/RemovableEntry';
-import { useConfirm } from '@/components/ui/ConfirmDialog';
+import { useConfirmedAction } from '@/components/common/useConfirmedAction';
 import { Header } from '@/components/ui/Header';
 import { Note } from '@/components/ui/Note';
 import { Screen } from '@/components/ui/Screen';
-import { useAction } from '@/hooks/useAction';
 import { useRefetchOnSync } from '@/hooks/useConnection';
 import { api } from '@/store/api';
 import { listItems } from '@/store/api/lists';
@@ -17,21 +16,23 @@ import { DenylistActions } from './DenylistActions';
 
 export function DenylistScreen(): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const { run } = useAction();
+  const confirmAndRun = useConfirmedAction();
   const query = api.useDenylistInfiniteQuery();
   useRefetchOnSync(query.refetch);
   const [removeDenylistEntry] = api.useRemoveDenylistEntryMutation();
 
-  const confirmRemoval = async (entryId: string): Promise<void> => {
-    const question = {
-      title: t('privacy.denylist.removeTitle'),
-      description: t('privacy.denylist.removeDescription'),
-      confirmLabel: t('common.remove'),
-    };
-    if (await confirm({ ...question, icon: 'eye-outline', isDestructive: true }))
-      run(() => removeDenylistEntry({ entryId }).unwrap(), t('privacy.denylist.removed'));
-  };
+  const confirmRemoval = (entryId: string): void =>
+    confirmAndRun(
+      {
+        icon: 'eye-outline',
+        title: t('privacy.denylist.removeTitle'),
+        description: t('privacy.denylist.removeDescription'),
+        confirmLabel: t('common.remove'),
+        isDestructive: true,
+      },
+      () => removeDenylistEntry({ entryId }).unwrap(),
+      t('privacy.denylist.removed'),
+    );
   return (
     <Screen>
       <Header title={t('privacy.denylist.title')} />
@@ -44,7 +45,7 @@ export function DenylistScreen(): ReactNode {
           <RemovableEntry
             title={item.label}
             actionLabel={t('common.remove')}
-            onRemove={() => void confirmRemoval(item.id)}
+            onRemove={() => confirmRemoval(item.id)}
           />
         )}
         ListHeaderComponent={<DenylistActions />}

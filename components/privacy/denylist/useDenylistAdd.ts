@@ -6,7 +6,7 @@ import { hashIdentifiers } from '@/services/contacts';
 import { api } from '@/store/api';
 import { truncateText } from '@/utils/text';
 
-export interface DenylistPerson {
+interface DenylistPerson {
   label: string;
   identifiers: string[];
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@/constants/schema.generated';
 import type { ProfileInput } from '@/store/api/generated';
 
-export type CompletenessItem = 'photos' | 'familyValues' | 'about' | 'roots' | 'details' | 'prompts';
+type CompletenessItem = 'photos' | 'familyValues' | 'about' | 'roots' | 'details' | 'prompts';
 
 const RECOMMENDED_PHOTO_COUNT = 2;
 const RECOMMENDED_DETAIL_COUNT = 5;

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useConfirmedAction } from '@/components/common/useConfirmedAction';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { useConfirm } from '@/components/ui/ConfirmDialog';
 import { Note } from '@/components/ui/Note';
 import { useOverlays } from '@/context/OverlayContext';
-import { useAction } from '@/hooks/useAction';
 import { api } from '@/store/api';
 import type { ReportDecision } from '@/store/api/generated';
 import { getOptionLabel } from '@/utils/options';
@@ -20,8 +19,7 @@ import { SuspendSheet } from './SuspendSheet';
 export function ReportCaseView({ caseId: reportId, onClosed, onSkip }: CaseProps): ReactNode {
   const { t } = useTranslation();
   const { showOverlay } = useOverlays();
-  const confirm = useConfirm();
-  const { run } = useAction();
+  const confirmAndRun = useConfirmedAction();
   const query = api.useGetReportCaseQuery({ reportId });
   const { sendDecision, isBusy } = useCaseDecision(onClosed);
   const [decideReport] = api.useDecideReportMutation();
@@ -36,15 +34,18 @@ export function ReportCaseView({ caseId: reportId, onClosed, onSkip }: CaseProps
       t(reportDecision.action === 'dismiss' ? 'staff.dismissed' : 'staff.suspended', { caseNumber }),
     );
 
-  const confirmRemoval = async (photoId: string): Promise<void> => {
-    const question = {
-      title: t('photos.remove.title'),
-      description: t('staff.removePhotoDescription'),
-      confirmLabel: t('common.remove'),
-    };
-    if (await confirm({ ...question, icon: 'trash-outline', isDestructive: true }))
-      run(() => removeReportPhoto({ reportId, photoId }).unwrap(), t('photos.remove.done'));
-  };
+  const confirmRemoval = (photoId: string): void =>
+    confirmAndRun(
+      {
+        icon: 'trash-outline',
+        title: t('photos.remove.title'),
+        description: t('staff.removePhotoDescription'),
+        confirmLabel: t('common.remove'),
+        isDestructive: true,
+      },
+      () => removeReportPhoto({ reportId, photoId }).unwrap(),
+      t('photos.remove.done'),
+    );
 
   return (
     <CaseLayout
@@ -70,7 +71,7 @@ export function ReportCaseView({ caseId: reportId, onClosed, onSkip }: CaseProps
           <CasePhotos
             casePath={`/staff/reports/${reportId}`}
             photoIds={photoIds}
-            onRemove={(photoId) => void confirmRemoval(photoId)}
+            onRemove={(photoId) => confirmRemoval(photoId)}
           />
           {evidence && <ProfileEvidence evidence={evidence} />}
         </>

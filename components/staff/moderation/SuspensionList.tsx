@@ -4,30 +4,30 @@ import { StyleSheet, View } from 'react-native';
 
 import { PagedList } from '@/components/common/PagedList';
 import { RemovableEntry } from '@/components/common/RemovableEntry';
-import { useConfirm } from '@/components/ui/ConfirmDialog';
+import { useConfirmedAction } from '@/components/common/useConfirmedAction';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { layout } from '@/components/ui/Stacks';
-import { useAction } from '@/hooks/useAction';
 import { api } from '@/store/api';
 import { listItems } from '@/store/api/lists';
 import { formatDate } from '@/utils/dates';
 
 export function SuspensionList(): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const { run } = useAction();
+  const confirmAndRun = useConfirmedAction();
   const query = api.useSuspensionsInfiniteQuery();
   const [liftSuspension] = api.useLiftSuspensionMutation();
 
-  const confirmLift = async (userId: string): Promise<void> => {
-    const question = {
-      title: t('staff.lift.title'),
-      description: t('staff.lift.description'),
-      confirmLabel: t('staff.lift.label'),
-    };
-    if (await confirm({ ...question, icon: 'lock-open-outline' }))
-      run(() => liftSuspension({ userId }).unwrap(), t('staff.lift.done'));
-  };
+  const confirmLift = (userId: string): void =>
+    confirmAndRun(
+      {
+        icon: 'lock-open-outline',
+        title: t('staff.lift.title'),
+        description: t('staff.lift.description'),
+        confirmLabel: t('staff.lift.label'),
+      },
+      () => liftSuspension({ userId }).unwrap(),
+      t('staff.lift.done'),
+    );
   return (
     <View style={[layout.fill, layout.contentColumn, styles.list]}>
       <PagedList
@@ -43,7 +43,7 @@ export function SuspensionList(): ReactNode {
                 : t('staff.permanent')
             }
             actionLabel={t('staff.lift.label')}
-            onRemove={() => void confirmLift(userId)}
+            onRemove={() => confirmLift(userId)}
           />
         )}
         empty={
