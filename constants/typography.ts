@@ -26,3 +26,6 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** The font scale limit of text inside a control of fixed size, such as a badge or a tab. */
 export const COMPACT_FONT_SCALE = 1.2;
+
+/** The font scale limit of buttons, headers and footers, which would otherwise fill a small screen. */
+export const PINNED_FONT_SCALE = 1.3;

@@ -25,7 +25,7 @@ export function NameLine({ name, age, isVerified, variant = 'button' }: NameLine
       {age !== undefined && (
         <AppText
           variant={containsTamil(name) && variant === 'title' ? 'subtitle' : variant}
-          style={styles.age}
+          style={layout.rigid}
         >{`, ${age}`}</AppText>
       )}
       {isVerified && (
@@ -38,6 +38,5 @@ export function NameLine({ name, age, isVerified, variant = 'button' }: NameLine
 }
 
 const styles = StyleSheet.create({
-  age: { flexShrink: 0 },
   badge: { marginLeft: 6 },
 });

@@ -33,7 +33,7 @@ export function RequestCard({ member, text, createdAt, children }: RequestCardPr
       >
         <Avatar photo={member?.photo} />
         <Column gap={2} isFilling>
-          <Row style={layout.spread}>
+          <Row isWrapping gap={0} style={layout.spread}>
             <NameLine
               name={member?.displayName ?? t('common.hiddenMember')}
               age={member?.age}

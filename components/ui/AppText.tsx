@@ -1,14 +1,23 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
-import { FONT_FAMILIES, type FontWeight, TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
+import {
+  FONT_FAMILIES,
+  type FontWeight,
+  PINNED_FONT_SCALE,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from '@/constants/typography';
 import { useColors } from '@/context/ThemeContext';
 import { containsTamil } from '@/utils/text';
 
 const LARGE_SIZE = 28;
 const MEDIUM_SIZE = 15;
+
+/** The most that the system's font size setting may enlarge text here. */
+export const MaxFontScaleContext = createContext(2);
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -40,11 +49,12 @@ export function AppText({
   ...props
 }: AppTextProps): ReactNode {
   const colors = useColors();
+  const maxFontScale = use(MaxFontScaleContext);
   const { i18n } = useTranslation();
   const isTamil = typeof props.children === 'string' ? containsTamil(props.children) : i18n.language === 'ta';
   return (
     <Text
-      maxFontSizeMultiplier={TEXT_VARIANTS[variant].size >= LARGE_SIZE ? 1.3 : 2}
+      maxFontSizeMultiplier={TEXT_VARIANTS[variant].size >= LARGE_SIZE ? PINNED_FONT_SCALE : maxFontScale}
       {...props}
       style={[
         getFontStyle(variant, weight ?? TEXT_VARIANTS[variant].weight, isTamil),

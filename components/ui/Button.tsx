@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { RADII, TOUCH_TARGET } from '@/constants/layout';
+import { PINNED_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
@@ -70,6 +71,7 @@ export function Button({
           weight={variant === 'tertiary' ? 'medium' : 'bold'}
           color={palette.label}
           isCentered
+          maxFontSizeMultiplier={PINNED_FONT_SCALE}
           style={layout.shrink}
         >
           {label}

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { GUTTERS, TOUCH_TARGET } from '@/constants/layout';
+import { PINNED_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/context/ThemeContext';
 import { goBack } from '@/utils/navigation';
 
-import { AppText } from './AppText';
+import { AppText, MaxFontScaleContext } from './AppText';
 import { IconButton } from './IconButton';
 import { layout, Row } from './Stacks';
 
@@ -43,15 +44,17 @@ export function Header({
         label={t(isModal ? 'common.close' : 'common.back')}
         onPress={onBack}
       />
-      <View style={layout.fill}>
-        {children}
-        {title !== undefined && (
-          <AppText role="heading" variant="header" isCentered numberOfLines={2} maxFontSizeMultiplier={1.5}>
-            {title}
-          </AppText>
-        )}
-      </View>
-      {action ?? <View style={styles.spacer} />}
+      <MaxFontScaleContext value={PINNED_FONT_SCALE}>
+        <View style={layout.fill}>
+          {children}
+          {title !== undefined && (
+            <AppText role="heading" variant="header" isCentered numberOfLines={2}>
+              {title}
+            </AppText>
+          )}
+        </View>
+        {action ?? <View style={styles.spacer} />}
+      </MaxFontScaleContext>
     </Row>
   );
 }

@@ -2,8 +2,10 @@ import type { ComponentPropsWithRef, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { GUTTERS } from '@/constants/layout';
+import { PINNED_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/context/ThemeContext';
 
+import { MaxFontScaleContext } from './AppText';
 import { Column } from './Stacks';
 
 interface ScreenPartProps {
@@ -45,7 +47,7 @@ export function ScreenFooter({
         { paddingHorizontal: GUTTERS[gutter], borderColor: colors.border },
       ]}
     >
-      {children}
+      <MaxFontScaleContext value={PINNED_FONT_SCALE}>{children}</MaxFontScaleContext>
     </Column>
   );
 }

@@ -7,10 +7,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getTintBorder } from '@/constants/colors';
 import { GUTTERS, RADII, TOUCH_TARGET } from '@/constants/layout';
+import { PINNED_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/context/ThemeContext';
 import { useBackButton } from '@/hooks/useBackButton';
 
-import { AppText } from './AppText';
+import { AppText, MaxFontScaleContext } from './AppText';
 import { SurfaceContext } from './Card';
 import { ScreenBody, ScreenFooter } from './ScreenParts';
 import { layout, Row } from './Stacks';
@@ -73,10 +74,12 @@ export function Sheet({ title, onClose, children, action, footer, isGuarded }: S
         >
           <SurfaceContext value="surface2">
             <Row style={styles.titleRow}>
-              <AppText role="heading" variant="subtitle" style={layout.fill}>
-                {title}
-              </AppText>
-              {action}
+              <MaxFontScaleContext value={PINNED_FONT_SCALE}>
+                <AppText role="heading" variant="subtitle" style={layout.fill}>
+                  {title}
+                </AppText>
+                {action}
+              </MaxFontScaleContext>
             </Row>
             <ScreenBody gutter="sheet">{children}</ScreenBody>
             {footer && <ScreenFooter gutter="sheet">{footer}</ScreenFooter>}

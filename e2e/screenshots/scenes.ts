@@ -58,6 +58,9 @@ function defineCapture(fileName: string, scene: Scene, hasLightTheme: boolean): 
     });
     await app.page.getByRole('button').or(app.page.getByRole('tab')).first().waitFor();
     await scene.act?.(app);
+    if (!Object.values(scene.responses ?? {}).includes('pending')) {
+      await expect(app.findControl('progressbar', app.t('common.loading'))).toHaveCount(0);
+    }
     if (scene.isOffline) {
       await app.page.waitForTimeout(SETTLE_TIME_MS);
       await app.setOffline(true);

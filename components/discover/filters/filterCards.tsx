@@ -146,5 +146,5 @@ export function ListFilter({
 
 const styles = StyleSheet.create({
   sliders: { gap: 0, paddingBottom: 4 },
-  sliderLabel: { minWidth: 44 },
+  sliderLabel: { minWidth: 44, flexShrink: 0 },
 });
