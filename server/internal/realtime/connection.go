@@ -2,7 +2,6 @@ package realtime
 
 import (
 	"context"
-	"runtime"
 	"sync"
 	"sync/atomic"
 	"time"
@@ -133,17 +132,6 @@ func (c *connection) takeQueuedFrames() [][]byte {
 // stack of a database call out of a reader that is idle nearly all the time.
 func runOnOwnStack(work func()) {
 	var worker sync.WaitGroup
-	worker.Go(func() {
-		growStack()
-		work()
-	})
+	worker.Go(work)
 	worker.Wait()
-}
-
-// growStack enlarges the stack while it is empty. Later, each doubling would have to copy every frame.
-//
-//go:noinline
-func growStack() {
-	var frame [16 << 10]byte
-	runtime.KeepAlive(&frame)
 }
