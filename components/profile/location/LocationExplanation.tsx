@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PermissionNotice } from '@/components/common/PermissionNotice';
-import { ShieldRings } from '@/components/privacy/ShieldRings';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 
 import type { LocationFailure } from './useLocationSharing';
@@ -11,7 +10,6 @@ export function LocationExplanation({ failure }: { failure: LocationFailure | un
   const { t } = useTranslation();
   return (
     <>
-      {!failure && <ShieldRings fraction={0} label={t('common.kilometres', { distance: 1 })} />}
       {failure && (
         <PermissionNotice
           icon="location-outline"

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '@/components/common/OfflineBanner';
+import { ShieldRings } from '@/components/privacy/ShieldRings';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -30,6 +31,10 @@ export function LocationScreen(): ReactNode {
       <Header title={t('profile.location.label')} />
       <OfflineBanner />
       <ScreenBody>
+        <ShieldRings
+          fraction={hasCoordinates ? 0 : undefined}
+          label={t('common.kilometres', { distance: 1 })}
+        />
         <LocationExplanation failure={failure} />
       </ScreenBody>
       <ScreenFooter>
