@@ -26,7 +26,9 @@ func (s *Service) WaiveFirstMove(ctx context.Context, viewerID, conversationID u
 		if pair.FirstMoverID == pair.Owner.ID {
 			return apperror.New(apitypes.ErrorCodeForbidden, "only the first mover can waive the first move")
 		}
-		batch.AddMemberChanged(pair.Owner.ID, viewerID)
+		if pair.Reverse().CanViewProfile() {
+			batch.AddMemberChanged(pair.Owner.ID, viewerID)
+		}
 		return tx.Model(&model.Match{}).Where("id = ?", pair.Conversation.MatchID).Update("first_mover_id", nil).Error
 	})
 }
