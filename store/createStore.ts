@@ -41,8 +41,11 @@ export function createStore(gateways: Gateways): AppInstance {
       getDefaults({ thunk: { extraArgument: services }, serializableCheck: false, immutableCheck: false })
         .prepend(listeners.middleware)
         .concat(api.middleware),
+    // By default subscribers wait for the next frame, so a screen that opens after a save could render without it.
     enhancers: (getDefaults) =>
-      getDefaults().prepend(rememberEnhancer(AsyncStorage, PERSISTED_SLICES, { prefix: STORAGE_PREFIX })),
+      getDefaults({ autoBatch: { type: 'tick' } }).prepend(
+        rememberEnhancer(AsyncStorage, PERSISTED_SLICES, { prefix: STORAGE_PREFIX }),
+      ),
   });
   return { store, services, ready: rehydrated.then(() => store.dispatch(restoreSession())) };
 }
