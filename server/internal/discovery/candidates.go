@@ -1,6 +1,7 @@
 package discovery
 
 import (
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -55,13 +56,24 @@ func (s search) selectWindow(db *gorm.DB, bounds windowBounds) *gorm.DB {
 
 	// Distances are shown rounded, so one that is shown as the limit still passes.
 	center, radiusKm := s.viewer.GetPosition(), float64(*s.filters.MaxDistanceKm)+0.5
-	scan = requireDistance(scan.Where("grid_cell = scanned_cell"), *center, radiusKm)
+	scan = requireDistance(scan.Where("grid_cell = scanned_cell"), *center, radiusKm).Session(&gorm.Session{})
+	centerCell := center.GridCell()
+	otherCells := slices.DeleteFunc(center.ListGridCells(radiusKm), func(cell int) bool { return cell == centerCell })
+
+	// When the centre's cell fills a window, nobody less active than its last member can enter it. Without that
+	// bound, the scan of a populous cell that the circle barely touches would run to the cell's end.
+	boundedScan := scan.Where("activity_rank >= COALESCE((SELECT activity_rank FROM center ORDER BY activity_rank DESC OFFSET ?), 0)", windowSize-1)
+	return takeWindow(db.Table("(WITH center AS (?) SELECT * FROM center UNION ALL (?)) cells",
+		s.scanCells(db, scan, []int{centerCell}), s.scanCells(db, boundedScan, otherCells)))
+}
+
+func (s search) scanCells(db, scan *gorm.DB, cells []int) *gorm.DB {
 	return takeWindow(db.Table("unnest(?::text[]) scanned_gender, unnest(?::integer[]) scanned_cell, LATERAL (?) scan",
-		s.viewer.InterestedIn, pq.Array(center.ListGridCells(radiusKm)), scan))
+		s.viewer.InterestedIn, pq.Array(cells), scan))
 }
 
 func (s search) buildScan(db *gorm.DB, bounds windowBounds) *gorm.DB {
-	scan := s.applyFilters(db.Table("profiles").Select("activity_rank, user_id").Where("is_published AND gender = scanned_gender")).
+	scan := s.applyFilters(db.Table("profiles").Select("activity_rank, user_id").Where("is_published AND ascii(gender) = ascii(scanned_gender)")).
 		Where("user_id NOT IN (SELECT to_id FROM likes WHERE from_id = ?)", s.viewer.UserID)
 	if bounds.After != nil {
 		scan = scan.Where("(activity_rank, user_id) < (?, ?)", bounds.After.ActivityRank, bounds.After.UserID)

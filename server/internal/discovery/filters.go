@@ -40,27 +40,27 @@ func (s search) applyFilters(query *gorm.DB) *gorm.DB {
 	if filters.VerifiedOnly != nil && *filters.VerifiedOnly {
 		query = query.Where("verified")
 	}
-	query = requireAnyTrait(query, filters.Languages)
-	query = requireAnyTrait(query, filters.HeritageRegions)
-	query = requireAnyTrait(query, filters.Religions)
-	query = requireAnyTrait(query, filters.Diets)
-	query = requireAnyTrait(query, filters.TamilFluencies)
-	query = requireAnyTrait(query, filters.Relocations)
-	query = requireAnyTrait(query, filters.Intents)
+	query = requireAnyTrait(query, "language_bits", filters.Languages)
+	query = requireAnyTrait(query, "heritage_bits", filters.HeritageRegions)
+	query = requireAnyTrait(query, "trait_bits", filters.Religions)
+	query = requireAnyTrait(query, "trait_bits", filters.Diets)
+	query = requireAnyTrait(query, "trait_bits", filters.TamilFluencies)
+	query = requireAnyTrait(query, "trait_bits", filters.Relocations)
+	query = requireAnyTrait(query, "trait_bits", filters.Intents)
 	// Among a profile's traits, a gender is one that the member is interested in.
-	return requireAnyTrait(query, &[]apitypes.Gender{s.viewer.Gender})
+	return requireAnyTrait(query, "trait_bits", &[]apitypes.Gender{s.viewer.Gender})
 }
 
-// requireAnyTrait keeps the profiles that have one of values. The comparison with the lowest of their bits
+// requireAnyTrait keeps the profiles whose column has one of values. The comparison with the lowest of their bits
 // is redundant, but an index can test it, and for a rare value it discards nearly everyone.
-func requireAnyTrait[Value ~string](query *gorm.DB, values *[]Value) *gorm.DB {
+func requireAnyTrait[Value ~string](query *gorm.DB, column string, values *[]Value) *gorm.DB {
 	if values == nil {
 		return query
 	}
 	traits := model.TextArray[Value](*values)
 	return query.
-		Where("trait_bits & (SELECT encode_traits(?::text[])) <> 0", traits).
-		Where("trait_bits >= (SELECT bits & -bits FROM encode_traits(?::text[]) bits)", traits)
+		Where(column+" & (SELECT encode_traits(?::text[])) <> 0", traits).
+		Where(column+" >= (SELECT bits & -bits FROM encode_traits(?::text[]) bits)", traits)
 }
 
 // requireDistance keeps the profiles within radiusKm of center. The bounding box is redundant,

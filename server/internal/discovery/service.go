@@ -94,7 +94,7 @@ func (s *Service) readWindow(db *gorm.DB, query search, start position, limit in
 		bounds.Through = &endOfActivityOrder
 	}
 
-	var pairs []privacy.Pair
+	pairs := make([]privacy.Pair, 0, limit)
 	for ranks := range slices.Chunk(rankCandidates(query.viewer.Traits, candidates, start.LastRank), checkBatchSize) {
 		ownerIDs := lists.Map(ranks, func(rank rankKey) uuid.UUID { return rank.UserID })
 		access, err := s.Privacy.LoadAccessContext(db, query.viewer.UserID, ownerIDs)

@@ -22,6 +22,17 @@ func TestEveryFilterValueHasABitOfItsOwn(t *testing.T) {
 	assert.Len(t, traits, actual)
 }
 
+func TestEveryGenderHasAFirstLetterOfItsOwn(t *testing.T) {
+	genders := api.GetSchema("Gender").Enum
+
+	firstLetters := map[byte]bool{}
+	for _, gender := range genders {
+		firstLetters[gender.(string)[0]] = true
+	}
+
+	assert.Len(t, firstLetters, len(genders))
+}
+
 func listFilterValues() model.TextArray[string] {
 	enums := [][]any{api.GetSchema("Gender").Enum}
 	for _, parameter := range api.GetDocument().Paths.Find("/discover").Get.Parameters {
