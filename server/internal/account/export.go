@@ -12,6 +12,8 @@ import (
 
 	"github.com/google/uuid"
 
+	"kurinji/server/internal/apitypes"
+	"kurinji/server/internal/parallel"
 	"kurinji/server/internal/photo"
 )
 
@@ -31,14 +33,17 @@ var exportQueries = map[string]string{
 
 // Export returns a ZIP archive of the member's own data and photos.
 func (s *Service) Export(ctx context.Context, userID uuid.UUID) ([]byte, error) {
-	documents, err := s.collectDocuments(ctx, userID)
+	var me apitypes.Me
+	var documents map[string]any
+	var files map[string][]byte
+	err := parallel.Run(
+		func() (err error) { me, err = s.GetMe(ctx, userID); return err },
+		func() (err error) { documents, err = s.collectDocuments(ctx, userID); return err },
+		func() (err error) { files, err = s.collectPhotos(ctx, userID); return err })
 	if err != nil {
 		return nil, err
 	}
-	files, err := s.collectPhotos(ctx, userID)
-	if err != nil {
-		return nil, err
-	}
+	documents["account.json"] = me
 	for name, document := range documents {
 		if files[name], err = json.MarshalIndent(document, "", "  "); err != nil {
 			return nil, err
@@ -48,15 +53,11 @@ func (s *Service) Export(ctx context.Context, userID uuid.UUID) ([]byte, error) 
 }
 
 func (s *Service) collectDocuments(ctx context.Context, userID uuid.UUID) (map[string]any, error) {
-	me, err := s.GetMe(ctx, userID)
-	if err != nil {
-		return nil, err
-	}
 	denylist, err := s.Privacy.ListAllDenylistEntries(ctx, userID)
 	if err != nil {
 		return nil, err
 	}
-	documents := map[string]any{"account.json": me, "hide-list.json": denylist}
+	documents := map[string]any{"hide-list.json": denylist}
 	for name, query := range exportQueries {
 		rows := []map[string]any{}
 		if err := s.DB.WithContext(ctx).Raw(query, sql.Named("id", userID)).Find(&rows).Error; err != nil {

@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
-	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"kurinji/server/internal/apitypes"
@@ -16,6 +15,7 @@ import (
 	"kurinji/server/internal/chat"
 	"kurinji/server/internal/events"
 	"kurinji/server/internal/match"
+	"kurinji/server/internal/parallel"
 	"kurinji/server/internal/photo"
 	"kurinji/server/internal/privacy"
 	"kurinji/server/internal/profile"
@@ -58,18 +58,16 @@ func (s *Service) GetMe(ctx context.Context, userID uuid.UUID) (apitypes.Me, err
 // GetCounts returns the numbers on the member's tab bar. Each needs its own privacy checks, so they are counted concurrently.
 func (s *Service) GetCounts(ctx context.Context, userID uuid.UUID) (apitypes.Counts, error) {
 	var counts apitypes.Counts
-	var group errgroup.Group
-	for field, count := range map[*int]func(context.Context, uuid.UUID) (int, error){
-		&counts.LikeCount:               s.Matches.CountReceivedLikes,
-		&counts.UnreadConversationCount: s.Chat.CountUnreadConversations,
-		&counts.MessageRequestCount:     s.Chat.CountRequests,
-		&counts.PhotoRequestCount:       s.Profiles.CountPhotoRequests,
-	} {
-		group.Go(func() (err error) {
-			*field, err = count(ctx, userID)
+	err := parallel.Run(
+		func() (err error) { counts.LikeCount, err = s.Matches.CountReceivedLikes(ctx, userID); return err },
+		func() (err error) {
+			counts.UnreadConversationCount, err = s.Chat.CountUnreadConversations(ctx, userID)
+			return err
+		},
+		func() (err error) { counts.MessageRequestCount, err = s.Chat.CountRequests(ctx, userID); return err },
+		func() (err error) {
+			counts.PhotoRequestCount, err = s.Profiles.CountPhotoRequests(ctx, userID)
 			return err
 		})
-	}
-	err := group.Wait()
 	return counts, err
 }
