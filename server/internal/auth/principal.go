@@ -66,9 +66,11 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (Princip
 	return principal, s.RecordActivity(ctx, principal.UserID)
 }
 
-// RecordActivity sets the user's last active time to now.
+// RecordActivity sets the user's last active time to now. It does not wait for the disk, since the next request repeats a lost write.
 func (s *Service) RecordActivity(ctx context.Context, userID uuid.UUID) error {
-	return s.DB.WithContext(ctx).Model(&model.UserActivity{UserID: userID}).Update("last_active_at", s.Clock.Now()).Error
+	return s.DB.WithContext(ctx).Exec(
+		"UPDATE user_activities SET last_active_at = ? FROM set_config('synchronous_commit', 'off', true) WHERE user_id = ?",
+		s.Clock.Now(), userID).Error
 }
 
 func (s *Service) loadPrincipals(ctx context.Context, sessionIDs []string) (map[string]Principal, error) {

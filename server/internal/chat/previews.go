@@ -5,6 +5,7 @@ import (
 	"github.com/lib/pq"
 	"gorm.io/gorm"
 
+	"kurinji/server/internal/database"
 	"kurinji/server/internal/model"
 )
 
@@ -24,15 +25,14 @@ func loadPreviews(db *gorm.DB, entries []conversationEntry) (map[uuid.UUID]previ
 		readSequences = append(readSequences, pair.Conversation.GetParticipant(pair.Viewer.ID).LastReadSequence)
 		readableSequences = append(readableSequences, pair.GetLastReadableSequence())
 	}
-	var rows []preview
-	err := db.Raw(`
+	rows, err := database.ScanRows[preview](db.Raw(`
 		SELECT newest.*, (
 			SELECT count(*) FROM messages
 			WHERE conversation_id = c.id AND sender_id = c.partner_id AND sequence > c.last_read AND sequence <= c.last_readable
 		) AS unread_count
 		FROM unnest(?::uuid[], ?::uuid[], ?::integer[], ?::integer[]) c (id, partner_id, last_read, last_readable)
 		JOIN messages newest ON newest.conversation_id = c.id AND newest.sequence = c.last_readable`,
-		pq.Array(conversationIDs), pq.Array(partnerIDs), pq.Array(readSequences), pq.Array(readableSequences)).Find(&rows).Error
+		pq.Array(conversationIDs), pq.Array(partnerIDs), pq.Array(readSequences), pq.Array(readableSequences)))
 
 	previews := make(map[uuid.UUID]preview, len(rows))
 	for _, row := range rows {

@@ -2,6 +2,7 @@ package match
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime/types"
@@ -98,24 +99,21 @@ func (s *Service) newLikeList(ctx context.Context, viewerID uuid.UUID) privacy.L
 // buildReceivedLikes names the sender only to a viewer with Plus. The sender's own blur still applies.
 func buildReceivedLikes(db *gorm.DB, entries []likeEntry) ([]apitypes.ReceivedLike, error) {
 	pairs := privacy.ListVisiblePairs(entries)
-	profiles, err := profile.LoadProfiles(db, privacy.ListOwnerIDs(pairs))
+	profiles, err := profile.LoadProfiles(db.Select("user_id", "intent", "languages"), privacy.ListOwnerIDs(pairs))
 	if err != nil {
 		return nil, err
 	}
-	summaries, err := profile.BuildSummaries(db, pairs)
+	summaries, err := profile.BuildSummaries(db, slices.DeleteFunc(pairs, func(pair privacy.Pair) bool { return !pair.Viewer.HasPlus }))
 	return lists.Map(entries, func(entry likeEntry) apitypes.ReceivedLike {
-		sender := profiles[entry.Row.FromID]
-		like := apitypes.ReceivedLike{
+		sender := entry.Pair.Owner
+		return apitypes.ReceivedLike{
 			ID:         entry.Row.ID,
 			LikedOn:    types.Date{Time: entry.Row.CreatedAt},
 			Age:        model.CalculateAge(sender.BirthDate, entry.Pair.Now),
-			Intent:     sender.Intent,
-			Languages:  sender.Languages,
+			Intent:     profiles[sender.ID].Intent,
+			Languages:  profiles[sender.ID].Languages,
 			IsVerified: sender.Verified,
+			Member:     summaries[sender.ID],
 		}
-		if entry.Pair.Viewer.HasPlus {
-			like.Member = summaries[sender.UserID]
-		}
-		return like
 	}), err
 }

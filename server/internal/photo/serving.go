@@ -10,6 +10,7 @@ import (
 
 	"kurinji/server/internal/apitypes"
 	"kurinji/server/internal/apperror"
+	"kurinji/server/internal/database"
 	"kurinji/server/internal/model"
 	"kurinji/server/internal/privacy"
 )
@@ -65,9 +66,11 @@ func (s *Service) ReadCoverBlur(ctx context.Context, ownerID uuid.UUID) ([]byte,
 
 // LoadMemberPhotos returns each owner's photos as the pair's viewer sees them, locked ones last.
 func LoadMemberPhotos(db *gorm.DB, pairs []privacy.Pair) (map[uuid.UUID][]apitypes.MemberPhoto, error) {
-	var photos []model.Photo
-	err := db.Select("id", "user_id", "visibility").Order("sort_order").
-		Find(&photos, "user_id = ANY (?)", pq.Array(privacy.ListOwnerIDs(pairs))).Error
+	if len(pairs) == 0 {
+		return nil, nil
+	}
+	photos, err := database.ScanRows[model.Photo](db.Raw(
+		"SELECT id, user_id, visibility FROM photos WHERE user_id = ANY (?) ORDER BY sort_order", pq.Array(privacy.ListOwnerIDs(pairs))))
 	if err != nil {
 		return nil, err
 	}

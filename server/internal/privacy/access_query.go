@@ -43,7 +43,7 @@ var accessRowSource = `
 		c.a_final_name AS conversation_a_final_name, c.b_final_name AS conversation_b_final_name,
 		c.message_count AS conversation_message_count, c.is_withheld AS conversation_is_withheld,
 		c.created_at AS conversation_created_at, c.ended_at AS conversation_ended_at,
-		(SELECT first_mover_id FROM matches WHERE id = c.match_id) AS first_mover_id
+		(SELECT first_mover_id FROM matches WHERE id = c.match_id AND c.message_count = 0) AS first_mover_id
 	FROM users viewer
 	CROSS JOIN users owner
 	JOIN privacy_settings settings ON settings.user_id = owner.id
@@ -59,7 +59,7 @@ var accessRowSource = `
 // The denylist gets one probe for each hash, because with IN, PostgreSQL reads the whole list.
 func buildActionsJoin(actor, other string) string {
 	return strings.NewReplacer("{actor}", actor, "{other}", other).Replace(`
-	CROSS JOIN LATERAL (
+	LEFT JOIN LATERAL (
 		SELECT NOT answer.passed AS {actor}_has_liked, answer.passed AS {actor}_has_passed,
 			access.state AS {actor}_photo_access, access.updated_at AS {actor}_photo_access_updated_at,
 			access.is_requested AS {actor}_has_requested_photos, access.was_granted AS {actor}_was_granted_photos,
@@ -76,5 +76,6 @@ func buildActionsJoin(actor, other string) string {
 		FROM (SELECT) one_row
 		LEFT JOIN (SELECT * FROM likes WHERE from_id = {actor}.id AND to_id = {other}.id LIMIT 1) answer ON true
 		LEFT JOIN (SELECT * FROM photo_accesses WHERE viewer_id = {actor}.id AND owner_id = {other}.id LIMIT 1) access ON true
-	) {actor}_actions`)
+		WHERE {actor}.id <> {other}.id LIMIT 1
+	) {actor}_actions ON true`)
 }

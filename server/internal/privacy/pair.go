@@ -60,6 +60,7 @@ type Pair struct {
 	Owner  Party
 	// Conversation is the zero value when the two have none.
 	Conversation model.Conversation
+	// FirstMoverID is the member who must send the first message, or uuid.Nil when either may or one has.
 	FirstMoverID uuid.UUID
 	Now          time.Time
 }
