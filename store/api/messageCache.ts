@@ -36,8 +36,10 @@ function updateConversationList(message: Message): AppThunk {
         data.pages[0]?.items.unshift(conversation);
       }),
     );
+    // A response that is already in flight may predate the message, and would overwrite it.
+    const isFetching = dispatch(api.util.getRunningQueryThunk('conversations', 'started')) !== undefined;
     // A first message changes who may write, also when the list was fetched just after it.
-    if (!isListed || message.sequence === 1)
+    if (!isListed || isFetching || message.sequence === 1)
       dispatch(
         api.util.invalidateTags(['ConversationList', { type: 'Conversation', id: message.conversationId }]),
       );

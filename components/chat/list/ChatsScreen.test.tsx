@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { en } from '@/locales/en';
-import { buildCounts, buildMessage, buildMessageRequest, buildPage, buildPrivacy } from '@/test/fixtures';
-import { pressButton, receiveEvents } from '@/test/interactions';
+import {
+  buildConversation,
+  buildCounts,
+  buildMessage,
+  buildMessageRequest,
+  buildPage,
+  buildPrivacy,
+} from '@/test/fixtures';
+import { performAction, pressButton, pullToRefresh, receiveEvents } from '@/test/interactions';
 import { fakeApi } from '@/test/network';
 import { getPathname, renderApp } from '@/test/renderApp';
 import { arrangeConversation, arrangeSession } from '@/test/scenarios';
@@ -24,6 +31,20 @@ test('a new message updates the preview and the count on the tab', async () => {
 
   expect(screen.getByText('Message 2')).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Chats, 1 new' })).toBeOnTheScreen();
+});
+
+test('a list that was requested before a new message does not hide it', async () => {
+  const message = buildMessage({ sequence: 2 });
+  arrangeConversation({}, [buildMessage()]);
+  await renderApp('/chats');
+  const respondWithList = fakeApi.defer('GET /conversations?section=started');
+  await pullToRefresh();
+  arrangeConversation({}, [message]);
+  await receiveEvents({ type: 'message.new', message });
+
+  await performAction(() => respondWithList(buildPage(buildConversation({ lastMessage: buildMessage() }))));
+
+  expect(screen.getByText('Message 2')).toBeOnTheScreen();
 });
 
 describe('a message request', () => {
