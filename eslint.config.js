@@ -31,6 +31,14 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.ttf$'] }],
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use router.navigate: a double tap would push twice.',
+        },
+      ],
       // Redux's listener API is made to be destructured.
       '@typescript-eslint/unbound-method': 'off',
       // TypeScript checks imports, and these rules would parse every dependency again.

@@ -40,6 +40,15 @@ export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl('button', name);
 }
 
+/** Presses twice before the app has reacted, as on a slow phone. */
+export function pressButtonTwice(name: string | RegExp): Promise<void> {
+  const button = screen.getByRole('button', { name });
+  return performAction(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
 export function typeText(label: string, text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(label), text);
   return waitUntilIdle();
@@ -57,7 +66,7 @@ export function pullToRefresh(): Promise<void> {
 }
 
 export function openScreen(href: Href): Promise<void> {
-  return performAction(() => router.push(href));
+  return performAction(() => router.navigate(href));
 }
 
 export function pressHardwareBack(): Promise<void> {

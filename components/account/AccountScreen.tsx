@@ -48,7 +48,7 @@ export function AccountScreen(): ReactNode {
           <SettingsRow
             icon="create-outline"
             label={t('profile.edit.title')}
-            onPress={() => router.push('/edit-profile')}
+            onPress={() => router.navigate('/edit-profile')}
           />
           {kinds.map((kind) => (
             <SettingsRow
@@ -57,7 +57,7 @@ export function AccountScreen(): ReactNode {
               label={t(`auth.${kind}.label`)}
               value={me[kind] ? formatIdentifier(me[kind]) : t('common.add')}
               isDisabled={isOffline}
-              onPress={() => router.push(`/account/${kind}`)}
+              onPress={() => router.navigate(`/account/${kind}`)}
             />
           ))}
         </SettingsGroup>

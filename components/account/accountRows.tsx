@@ -32,7 +32,7 @@ export function DeleteAccountRow(): ReactNode {
       icon="trash-outline"
       isDestructive
       label={t('account.delete.label')}
-      onPress={() => router.push('/delete-account')}
+      onPress={() => router.navigate('/delete-account')}
     />
   );
 }

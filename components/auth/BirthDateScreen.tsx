@@ -27,7 +27,7 @@ export function BirthDateScreen(): ReactNode {
           <Button
             label={t('common.continue')}
             isDisabled={!birthDate}
-            onPress={() => router.push('/consent')}
+            onPress={() => router.navigate('/consent')}
           />
         </>
       }

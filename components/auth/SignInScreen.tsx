@@ -19,7 +19,7 @@ export function SignInScreen(): ReactNode {
 
   const openCodeScreen = (pendingCode: PendingCode): void => {
     dispatch(codeSent(pendingCode));
-    router.push('/code');
+    router.navigate('/code');
   };
   return (
     <IdentifierForm key={kind} kind={kind} description={t('auth.signInHint')} onCodeSent={openCodeScreen}>

@@ -44,7 +44,7 @@ export function WelcomeScreen(): ReactNode {
         ))}
       </ScreenBody>
       <ScreenFooter gutter="form">
-        <Button label={t('auth.welcome.signIn')} onPress={() => router.push('/sign-in')} />
+        <Button label={t('auth.welcome.signIn')} onPress={() => router.navigate('/sign-in')} />
         <Note isCentered text={t('auth.welcome.audience')} />
       </ScreenFooter>
     </BrandScreen>

@@ -28,7 +28,7 @@ export function RequestCard({ member, text, createdAt, children }: RequestCardPr
     <Card style={styles.card}>
       <Touchable
         disabled={!member}
-        onPress={() => router.push(`/members/${member?.userId}`)}
+        onPress={() => router.navigate(`/members/${member?.userId}`)}
         style={styles.summary}
       >
         <Avatar photo={member?.photo} />

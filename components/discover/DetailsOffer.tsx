@@ -32,7 +32,11 @@ export function DetailsOffer(): ReactNode {
             label={t('common.notNow')}
             onPress={() => dispatch(preferencesChanged({ isDetailsOfferDismissed: true }))}
           />
-          <Button isCompact label={t('discover.offer.add')} onPress={() => router.push('/edit-profile')} />
+          <Button
+            isCompact
+            label={t('discover.offer.add')}
+            onPress={() => router.navigate('/edit-profile')}
+          />
         </ButtonRow>
       </NoticeCard>
     </View>

@@ -54,7 +54,7 @@ export function DiscoverCard({ profile }: { profile: MemberProfile }): ReactNode
       >
         <Pressable
           role="link"
-          onPress={() => router.push(`/members/${profile.userId}`)}
+          onPress={() => router.navigate(`/members/${profile.userId}`)}
           style={({ pressed }) => pressed && styles.pressed}
         >
           <ProfileCover profile={profile} />

@@ -23,7 +23,7 @@ export function LegalLinks({ title, documents }: { title?: string; documents: Le
           key={name}
           icon={LEGAL_ICONS[name]}
           label={t(`legal.${name}.title`)}
-          onPress={() => router.push(`/legal/${name}`)}
+          onPress={() => router.navigate(`/legal/${name}`)}
         />
       ))}
     </SettingsGroup>

@@ -27,7 +27,7 @@ export function LikeTile({ like }: { like: ReceivedLike }): ReactNode {
   return (
     <Touchable
       role="link"
-      onPress={() => router.push(member ? `/members/${member.userId}` : `/received-likes/${like.id}`)}
+      onPress={() => router.navigate(member ? `/members/${member.userId}` : `/received-likes/${like.id}`)}
       style={styles.cell}
     >
       <LikeImage like={like} style={[styles.tile, { minHeight }]}>

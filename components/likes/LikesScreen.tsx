@@ -60,7 +60,7 @@ function LikesGrid(): ReactNode {
       }
       empty={
         <EmptyState title={t('likes.empty.title')} description={t('likes.empty.description')}>
-          <Button label={t('profile.edit.title')} onPress={() => router.push('/edit-profile')} />
+          <Button label={t('profile.edit.title')} onPress={() => router.navigate('/edit-profile')} />
         </EmptyState>
       }
     />

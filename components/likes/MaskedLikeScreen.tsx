@@ -58,7 +58,7 @@ export function MaskedLikeScreen(): ReactNode {
             isCompact
             icon="sparkles"
             label={t('plans.getPlus')}
-            onPress={() => router.push('/plans')}
+            onPress={() => router.navigate('/plans')}
             style={styles.plusButton}
           />
         </LikeImage>

@@ -25,7 +25,7 @@ export function PlusOffer(): ReactNode {
           description={t('likes.offer')}
         />
       </Row>
-      <Button variant="plus" isCompact label={t('plans.getPlus')} onPress={() => router.push('/plans')} />
+      <Button variant="plus" isCompact label={t('plans.getPlus')} onPress={() => router.navigate('/plans')} />
     </Card>
   );
 }

@@ -27,7 +27,7 @@ export function OnboardingHeader({ index, onSkip }: { index: number; onSkip?: ()
       icon: 'trash-outline',
       label: t('account.delete.label'),
       isDestructive: true,
-      onPress: () => router.push('/delete-account'),
+      onPress: () => router.navigate('/delete-account'),
     },
   ];
   // After a restart the earlier steps are not on the stack.

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { device } from '@/test/device';
 import { buildMe, buildOwnProfile, buildPage, buildProfile, TORONTO } from '@/test/fixtures';
-import { advanceTime, pressButton, pressControl, typeText } from '@/test/interactions';
+import { advanceTime, pressButton, pressButtonTwice, pressControl, typeText } from '@/test/interactions';
 import { fakeApi } from '@/test/network';
 import { getPathname, renderApp, restartApp } from '@/test/renderApp';
 import { arrangeSession } from '@/test/scenarios';
@@ -95,6 +95,15 @@ describe('the steps after the profile', () => {
 
     expect(screen.getByRole('button', { name: 'Open settings' })).toBeEnabled();
     expect(screen.getByRole('button', { name: 'Use only my city' })).toBeEnabled();
+  });
+
+  test('a double tap opens the next step once', async () => {
+    await renderApp('/onboarding/location');
+    await pressButtonTwice('Use only my city');
+
+    await pressButton('Back');
+
+    expect(getPathname()).toBe('/onboarding/location');
   });
 
   test('a private photo alone is not enough to continue', async () => {

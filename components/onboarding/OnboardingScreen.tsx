@@ -46,7 +46,7 @@ export function OnboardingScreen(): ReactNode {
 
   // On another phone there is no draft, and the answers come from the server.
   const answers = draft.displayName ? draft : (savedFields ?? draft);
-  const openNextStep = (): void => router.push(`/onboarding/${ONBOARDING_STEPS[index + 1]}`);
+  const openNextStep = (): void => router.navigate(`/onboarding/${ONBOARDING_STEPS[index + 1]}`);
   const submitAnswers = async (profileInput: ProfileInput): Promise<void> => {
     if (step === LAST_PROFILE_STEP) await saveProfile({ profileInput }).unwrap();
     openNextStep();

@@ -38,9 +38,9 @@ export function PrivacyStep({ header, onNext }: StepProps): ReactNode {
           isDisabled={isDisabled}
           onPress={() => updatePrivacy({ geoShield: isCityHidden ? 'off' : 'city' })}
         />
-        <DenylistRow onPress={() => router.push('/onboarding/hide-list')} />
+        <DenylistRow onPress={() => router.navigate('/onboarding/hide-list')} />
       </SettingsGroup>
-      <ContactSettings onOpenContactRule={() => router.push('/onboarding/contact-rule')} />
+      <ContactSettings onOpenContactRule={() => router.navigate('/onboarding/contact-rule')} />
     </FormScreen>
   );
 }

@@ -33,7 +33,7 @@ export function PhotosScreen(): ReactNode {
             icon="key-outline"
             label={t('photos.access.row')}
             value={t('photos.access.requestCount', { count: photoRequestCount })}
-            onPress={() => router.push('/photo-requests')}
+            onPress={() => router.navigate('/photo-requests')}
           />
         </SettingsGroup>
       </ScreenBody>

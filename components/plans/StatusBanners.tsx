@@ -21,7 +21,7 @@ export function StatusBanners(): ReactNode {
           icon={isPastDue ? 'card-outline' : 'time-outline'}
           color="plus"
           text={formatSubscription(t, subscription)}
-          onPress={() => router.push('/plans')}
+          onPress={() => router.navigate('/plans')}
         />
       )}
     </>

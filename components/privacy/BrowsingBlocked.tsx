@@ -30,7 +30,7 @@ export function BrowsingBlocked(): ReactNode {
             onPress={() => updatePrivacy({ paused: false })}
           />
         ) : (
-          <Button label={t('photos.add')} onPress={() => router.push('/photos')} />
+          <Button label={t('photos.add')} onPress={() => router.navigate('/photos')} />
         )}
       </EmptyState>
     </ScreenBody>

@@ -37,7 +37,7 @@ export function GeoShieldScreen(): ReactNode {
         options={ENUM_VALUES.GeoShield.map((value) => ({ value, label: t(`privacy.geoShield.${value}`) }))}
         value={mode}
         lockedValue={hasPlus ? undefined : 'radius'}
-        onChange={(value) => (value === 'radius' && !hasPlus ? router.push('/plans') : setMode(value))}
+        onChange={(value) => (value === 'radius' && !hasPlus ? router.navigate('/plans') : setMode(value))}
       />
       <Card>
         <ShieldRings fraction={fractions[mode]} label={mode === 'city' ? city : formatDistance(radius)} />

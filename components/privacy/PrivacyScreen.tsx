@@ -39,9 +39,9 @@ export function PrivacyScreen(): ReactNode {
               radius: privacy.geoRadiusKm,
             })}
             value={t(`privacy.geoShield.${privacy.geoShield}`)}
-            onPress={() => router.push('/privacy/geo-shield')}
+            onPress={() => router.navigate('/privacy/geo-shield')}
           />
-          <DenylistRow onPress={() => router.push('/privacy/hide-list')} />
+          <DenylistRow onPress={() => router.navigate('/privacy/hide-list')} />
           <PrivacySwitch name="paused" />
           <PrivacySwitch name="ghostMode" />
           <PrivacySwitch name="incognito" />
@@ -56,12 +56,12 @@ export function PrivacyScreen(): ReactNode {
             />
           )}
         </SettingsGroup>
-        <ContactSettings onOpenContactRule={() => router.push('/privacy/contact-rule')} />
+        <ContactSettings onOpenContactRule={() => router.navigate('/privacy/contact-rule')} />
         <SettingsGroup>
           <SettingsRow
             icon="ban-outline"
             label={t('safety.blocked.title')}
-            onPress={() => router.push('/privacy/blocked')}
+            onPress={() => router.navigate('/privacy/blocked')}
           />
         </SettingsGroup>
         <SettingsGroup title={t('photos.title')}>
@@ -74,7 +74,7 @@ export function PrivacyScreen(): ReactNode {
                 : t('privacy.autoRelease.description')
             }
             isLocked={!hasPlus}
-            onPress={() => router.push(hasPlus ? '/privacy/auto-release' : '/plans')}
+            onPress={() => router.navigate(hasPlus ? '/privacy/auto-release' : '/plans')}
           />
         </SettingsGroup>
         <SettingsGroup title={t('privacy.groups.phone')}>

@@ -30,7 +30,7 @@ export function PrivacySwitch({ name }: { name: keyof typeof SWITCHES }): ReactN
       isOn={isOn}
       isLocked={isLocked}
       isDisabled={isDisabled}
-      onPress={() => (isLocked ? router.push('/plans') : updatePrivacy({ [name]: !isOn }))}
+      onPress={() => (isLocked ? router.navigate('/plans') : updatePrivacy({ [name]: !isOn }))}
     />
   );
 }

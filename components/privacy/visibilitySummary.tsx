@@ -31,7 +31,7 @@ function useVisibilitySummary(): { title: string; description: string; icon: Ico
 export function VisibilityPill(): ReactNode {
   const { title, icon } = useVisibilitySummary();
   return (
-    <Touchable onPress={() => router.push('/privacy')} style={[useCardStyle(), layout.row, styles.pill]}>
+    <Touchable onPress={() => router.navigate('/privacy')} style={[useCardStyle(), layout.row, styles.pill]}>
       <Icon name={icon} size={16} color="accentText" />
       <AppText variant="caption" weight="medium" numberOfLines={2} style={layout.shrink}>
         {title}

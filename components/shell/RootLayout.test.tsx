@@ -12,6 +12,7 @@ import {
   openScreen,
   performAction,
   pressButton,
+  pressButtonTwice,
   pressControl,
   receiveEvents,
 } from '@/test/interactions';
@@ -145,4 +146,13 @@ describe('push permission', () => {
     expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
     expect(fakeApi.listRequests('PUT /me/push-token')).toEqual([]);
   });
+});
+
+test('a double tap opens a screen once', async () => {
+  await renderApp('/profile');
+  await pressButtonTwice(/^Account/);
+
+  await pressButton('Back');
+
+  expect(getPathname()).toBe('/profile');
 });

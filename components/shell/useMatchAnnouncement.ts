@@ -19,7 +19,7 @@ export function useMatchAnnouncement(): void {
   useEffect(() => {
     if (!conversationId) return;
     dispatch(matchAnnounced());
-    const openMatch = (): void => router.push(`/match/${conversationId}`);
+    const openMatch = (): void => router.navigate(`/match/${conversationId}`);
     if (BROWSING_PATH.test(pathname)) openMatch();
     else showToast({ text: t('match.toast'), action: { label: t('match.open'), onPress: openMatch } });
   }, [conversationId, dispatch, pathname, showToast, t]);

@@ -33,7 +33,7 @@ export function ConversationHeader({
   const [unmatch] = api.useUnmatchMutation();
   const endLabel = t(isMatch ? 'chat.unmatch.label' : 'chat.unmatch.endChat');
 
-  const openProfile = (): void => router.push(`/members/${member?.userId}`);
+  const openProfile = (): void => router.navigate(`/members/${member?.userId}`);
   const endConversation = (): void =>
     confirmAndRun(
       {

@@ -29,7 +29,7 @@ export function FirstMessageBanner({
         icon="shield-outline"
         color="accentText"
         text={t('chat.ownRule', { name })}
-        onPress={() => router.push('/privacy')}
+        onPress={() => router.navigate('/privacy')}
       />
     );
   if (!isFirstMover) return null;

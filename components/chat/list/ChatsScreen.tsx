@@ -92,7 +92,7 @@ export function ChatsScreen(): ReactNode {
           icon="pause"
           color="accentText"
           text={t('chat.paused')}
-          onPress={() => router.push('/privacy')}
+          onPress={() => router.navigate('/privacy')}
         />
       )}
       <PagedList

@@ -21,7 +21,7 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
   return (
     <Touchable
       role="link"
-      onPress={() => router.push(`/conversations/${id}`)}
+      onPress={() => router.navigate(`/conversations/${id}`)}
       style={[useCardStyle(), layout.row, styles.card]}
     >
       <Avatar photo={member?.photo} isOnline={presence?.isOnline} />

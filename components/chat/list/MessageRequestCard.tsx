@@ -34,7 +34,7 @@ export function MessageRequestCard({
   const acceptRequest = async (): Promise<void> => {
     if (!(await confirmReveal('reply'))) return;
     const { conversationId } = await acceptMessageRequest({ requestId: id }).unwrap();
-    router.push(`/conversations/${conversationId}`);
+    router.navigate(`/conversations/${conversationId}`);
   };
   const declineRequest = (): void =>
     confirmAndRun(

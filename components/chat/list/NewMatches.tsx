@@ -24,7 +24,11 @@ export function NewMatches({
       keyExtractor={({ id }) => id}
       onEndReached={onEndReached}
       renderItem={({ item }) => (
-        <Touchable role="link" onPress={() => router.push(`/conversations/${item.id}`)} style={styles.match}>
+        <Touchable
+          role="link"
+          onPress={() => router.navigate(`/conversations/${item.id}`)}
+          style={styles.match}
+        >
           <Avatar hasRing photo={item.member?.photo} size={64} isOnline={item.presence?.isOnline} />
           <AppText variant="caption" weight="medium" numberOfLines={1}>
             {item.displayName}

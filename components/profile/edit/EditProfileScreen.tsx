@@ -36,7 +36,7 @@ function FieldRow({
       value={value || t('common.add')}
       valueColor={value ? 'secondary' : 'accentText'}
       isDisabled={useIsOffline()}
-      onPress={() => router.push(`/edit-profile/${field}`)}
+      onPress={() => router.navigate(`/edit-profile/${field}`)}
     />
   );
 }
@@ -51,7 +51,7 @@ export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { fields, hasCoordinates } = useOwnProfile();
-  const openPrompt = (index: number): void => router.push(`/edit-profile/prompts/${index}`);
+  const openPrompt = (index: number): void => router.navigate(`/edit-profile/prompts/${index}`);
   return (
     <Screen>
       <Header title={t('profile.edit.title')} />
@@ -74,7 +74,7 @@ export function EditProfileScreen(): ReactNode {
             icon="locate-outline"
             label={t('profile.location.update')}
             description={t(hasCoordinates ? 'profile.location.shared' : 'profile.location.notShared')}
-            onPress={() => router.push('/edit-profile/location')}
+            onPress={() => router.navigate('/edit-profile/location')}
           />
         </SettingsGroup>
         <SettingsGroup title={t('profile.groups.words')}>

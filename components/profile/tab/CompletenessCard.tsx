@@ -20,7 +20,7 @@ export function CompletenessCard(): ReactNode {
   const title = t(fraction >= 0.7 ? 'profile.completeness.nearlyThere' : 'profile.completeness.started');
   return (
     <Touchable
-      onPress={() => router.push(nextItem === 'photos' ? '/photos' : '/edit-profile')}
+      onPress={() => router.navigate(nextItem === 'photos' ? '/photos' : '/edit-profile')}
       style={cardStyle}
     >
       <Row>

@@ -39,43 +39,43 @@ export function ProfileScreen(): ReactNode {
                 isCompact
                 icon="create-outline"
                 label={t('profile.edit.button')}
-                onPress={() => router.push('/edit-profile')}
+                onPress={() => router.navigate('/edit-profile')}
               />
               <Button
                 variant="secondary"
                 isCompact
                 icon="eye-outline"
                 label={t('profile.preview.button')}
-                onPress={() => router.push('/preview')}
+                onPress={() => router.navigate('/preview')}
               />
             </ButtonRow>
           </Column>
         </Row>
-        <VisibilityCard onPress={() => router.push('/privacy')} />
+        <VisibilityCard onPress={() => router.navigate('/privacy')} />
         <CompletenessCard />
         <SettingsGroup title={t('profile.groups.photosAndPrivacy')}>
           <SettingsRow
             icon="images-outline"
             label={t('photos.title')}
-            onPress={() => router.push('/photos')}
+            onPress={() => router.navigate('/photos')}
           />
           <SettingsRow
             icon="key-outline"
             label={t('photos.access.title')}
             value={t('photos.access.requestCount', { count: photoRequestCount })}
-            onPress={() => router.push('/photo-requests')}
+            onPress={() => router.navigate('/photo-requests')}
           />
           <SettingsRow
             icon="shield-outline"
             label={t('privacy.title')}
-            onPress={() => router.push('/privacy')}
+            onPress={() => router.navigate('/privacy')}
           />
           <SettingsRow
             icon="checkmark-circle-outline"
             label={t('verification.row')}
             value={t(isVerified ? 'common.verified' : 'verification.notVerified')}
             valueColor={isVerified ? 'verified' : 'secondary'}
-            onPress={() => router.push('/verification')}
+            onPress={() => router.navigate('/verification')}
           />
         </SettingsGroup>
         <SettingsGroup title={t('profile.groups.planAndAccount')}>
@@ -84,12 +84,12 @@ export function ProfileScreen(): ReactNode {
             iconColor="plus"
             label={t('plans.row')}
             value={t(`plans.${subscription.plan}`)}
-            onPress={() => router.push('/plans')}
+            onPress={() => router.navigate('/plans')}
           />
           <SettingsRow
             icon="person-outline"
             label={t('account.title')}
-            onPress={() => router.push('/account')}
+            onPress={() => router.navigate('/account')}
           />
         </SettingsGroup>
       </ScreenBody>
