@@ -125,6 +125,12 @@ describe('the steps after the profile', () => {
     expect(fakeApi.listBodies('PATCH /me/privacy')).toEqual([{ geoShield: 'city' }]);
   });
 
+  test('the privacy step does not say that the member is hidden before they are', async () => {
+    await renderApp('/onboarding/privacy');
+
+    expect(screen.getByText('People nearby can see you')).toBeOnTheScreen();
+  });
+
   test('a link to Discover does not skip onboarding', async () => {
     await renderApp('/discover');
 

@@ -33,7 +33,7 @@ export function PrivacyStep({ header, onNext }: StepProps): ReactNode {
         <SettingsRow
           icon="location-outline"
           label={t('onboarding.privacy.hideCity')}
-          description={t('privacy.geoShield.cityEffect', { city })}
+          description={t(`privacy.geoShield.${isCityHidden ? 'city' : 'off'}Effect`, { city })}
           isOn={isCityHidden}
           isDisabled={isDisabled}
           onPress={() => updatePrivacy({ geoShield: isCityHidden ? 'off' : 'city' })}
