@@ -3,8 +3,15 @@ import { screen } from '@testing-library/react-native';
 import { en } from '@/locales/en';
 import type { ContactAction, MemberDetail, PrivacySettings } from '@/store/api/generated';
 import { API_URL } from '@/test/FakeApi';
-import { buildMemberDetail, buildPhoto, buildPrivacy, buildProfile } from '@/test/fixtures';
-import { performAction, pressButton, pressControl, receiveEvents, typeText } from '@/test/interactions';
+import { buildMemberDetail, buildPage, buildPhoto, buildPrivacy, buildProfile } from '@/test/fixtures';
+import {
+  openScreen,
+  performAction,
+  pressButton,
+  pressControl,
+  receiveEvents,
+  typeText,
+} from '@/test/interactions';
 import { fakeApi } from '@/test/network';
 import { listImages } from '@/test/queries';
 import { renderApp } from '@/test/renderApp';
@@ -24,6 +31,18 @@ function renderMember(overrides?: Partial<MemberDetail>) {
 }
 
 beforeEach(() => arrangeSession());
+
+test('Retry brings the actions of a profile from Discover that failed to load', async () => {
+  fakeApi.respond('GET /discover', buildPage(buildProfile()));
+  fakeApi.refuse('GET /members/kavin', 'internal');
+  await renderApp('/discover');
+  await openScreen('/members/kavin');
+  serveMember();
+
+  await pressButton('Retry');
+
+  expect(screen.getByRole('button', { name: 'Like: Kavin' })).toBeEnabled();
+});
 
 describe('photos', () => {
   test.each([

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { QueryStatus } from '@/components/common/QueryFallback';
 import { usePhotoAccessDecision } from '@/components/photos/usePhotoAccessDecision';
 import { SafetyButtons } from '@/components/safety/SafetyButtons';
 import { useSafetyActions } from '@/components/safety/useSafetyActions';
@@ -21,6 +22,7 @@ import { MemberHeader } from './MemberHeader';
 import { PhotoPager } from './PhotoPager';
 import { PrivatePhotosCard } from './PrivatePhotosCard';
 import { ProfileSections } from './ProfileSections';
+import { RetryFooter } from './RetryFooter';
 import { UnavailableProfile } from './UnavailableProfile';
 
 const PAGER_HEIGHT_FRACTION = 0.62;
@@ -34,17 +36,17 @@ export function MemberScreen(): ReactNode {
   const profile = query.data?.profile ?? listedProfile;
 
   if (!profile) return <UnavailableProfile query={query} isGone={query.data === null} />;
-  return <MemberContent profile={profile} member={query.data ?? undefined} />;
+  return <MemberContent profile={profile} member={query.data ?? undefined} query={query} />;
 }
 
-/** `member` is undefined while only Discover's copy of the profile is at hand. */
-function MemberContent({
-  profile,
-  member,
-}: {
+interface MemberContentProps {
   profile: MemberProfile;
+  /** Undefined while only Discover's copy of the profile is at hand. */
   member: MemberDetail | undefined;
-}): ReactNode {
+  query: QueryStatus;
+}
+
+function MemberContent({ profile, member, query }: MemberContentProps): ReactNode {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const pagerHeight = useWindowDimensions().height * PAGER_HEIGHT_FRACTION;
@@ -81,7 +83,7 @@ function MemberContent({
           <SafetyButtons actions={safety} />
         </ProfileSections>
       </ScrollView>
-      {member && <MemberActions member={member} />}
+      {member ? <MemberActions member={member} /> : <RetryFooter query={query} />}
     </Screen>
   );
 }
