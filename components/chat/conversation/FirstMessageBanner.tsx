@@ -56,5 +56,5 @@ export function FirstMessageBanner({
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: GUTTERS.tab, paddingBottom: 8 },
+  notice: { paddingHorizontal: GUTTERS.tab, paddingVertical: 8 },
 });
