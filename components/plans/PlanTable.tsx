@@ -59,6 +59,6 @@ export function PlanTable(): ReactNode {
 const styles = StyleSheet.create({
   table: { padding: 0, gap: 0, overflow: 'hidden' },
   row: { borderTopWidth: StyleSheet.hairlineWidth },
-  feature: { flex: 1, paddingLeft: 16, paddingVertical: 9 },
+  feature: { flex: 1, minWidth: 0, paddingLeft: 16, paddingVertical: 9 },
   cell: { width: 62, alignSelf: 'stretch' },
 });

@@ -49,6 +49,7 @@ export function ContactPicker({
       <View style={styles.row}>
         <TextField
           label={t('privacy.denylist.search')}
+          placeholder={t('privacy.denylist.searchHint')}
           value={search}
           onChangeText={setSearch}
           autoCorrect={false}
