@@ -17,6 +17,9 @@ import (
 	"kurinji/server/internal/photo"
 )
 
+// entryOverheadBytes covers the headers of one file in a ZIP archive.
+const entryOverheadBytes = 256
+
 // Each query selects what the member wrote or chose. None names another member or quotes their messages.
 var exportQueries = map[string]string{
 	"sign-up.json":          "SELECT birth_date, created_at AS terms_accepted_at FROM users WHERE id = @id",
@@ -83,8 +86,12 @@ func (s *Service) collectPhotos(ctx context.Context, userID uuid.UUID) (map[stri
 }
 
 func (s *Service) buildArchive(files map[string][]byte) ([]byte, error) {
-	var buffer bytes.Buffer
-	archive := zip.NewWriter(&buffer)
+	byteCount := 0
+	for _, content := range files {
+		byteCount += len(content) + entryOverheadBytes
+	}
+	buffer := bytes.NewBuffer(make([]byte, 0, byteCount))
+	archive := zip.NewWriter(buffer)
 	for _, name := range slices.Sorted(maps.Keys(files)) {
 		// The archive is mostly JPEG files, which Deflate would take long over and not shrink.
 		file, err := archive.CreateHeader(&zip.FileHeader{Name: name, Method: zip.Store, Modified: s.Clock.Now()})

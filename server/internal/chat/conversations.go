@@ -34,7 +34,7 @@ func (s *Service) GetConversation(ctx context.Context, viewerID, conversationID 
 	if err != nil {
 		return apitypes.Conversation{}, err
 	}
-	conversations, err := s.buildConversations(ctx, []conversationEntry{{Row: pair.Conversation, Pair: pair}})
+	conversations, err := s.buildConversations(ctx, []conversationEntry{{Pair: pair}})
 	if err != nil {
 		return apitypes.Conversation{}, err
 	}
@@ -50,6 +50,7 @@ func (s *Service) CountUnreadConversations(ctx context.Context, viewerID uuid.UU
 	}).Count()
 }
 
+// conversationEntry has only the ids and the sort key in its Row. The whole conversation is in its Pair.
 type conversationEntry = privacy.Entry[model.Conversation]
 
 func (s *Service) newConversationList(ctx context.Context, viewerID uuid.UUID, condition string, isListed func(privacy.Pair) bool) privacy.List[model.Conversation] {
@@ -61,9 +62,11 @@ func (s *Service) newConversationList(ctx context.Context, viewerID uuid.UUID, c
 		return conversation.A.UserID
 	}
 	return privacy.List[model.Conversation]{
-		Query:      db.Where("(a_user_id = @viewer OR b_user_id = @viewer) AND "+condition, sql.Named("viewer", viewerID)),
-		TimeColumn: "last_activity_at",
-		IDColumn:   "id",
+		Query: db.Select("id", "a_user_id", "b_user_id", "last_activity_at").
+			Where("(a_user_id = @viewer OR b_user_id = @viewer) AND "+condition, sql.Named("viewer", viewerID)),
+		TimeColumn:    "last_activity_at",
+		IDColumn:      "id",
+		ExtraRowCount: 2,
 		GetKey: func(row model.Conversation) pagination.Key {
 			return pagination.Key{Time: row.LastActivityAt, ID: row.ID}
 		},

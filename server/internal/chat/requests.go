@@ -91,11 +91,12 @@ func (s *Service) newRequestList(ctx context.Context, recipientID uuid.UUID) pri
 	db := s.DB.WithContext(ctx)
 	getSenderID := func(request model.MessageRequest) uuid.UUID { return request.FromID }
 	return privacy.List[model.MessageRequest]{
-		Query:      db.Where("to_id = ? AND state = 'pending'", recipientID),
-		TimeColumn: "created_at",
-		IDColumn:   "id",
-		GetKey:     func(row model.MessageRequest) pagination.Key { return pagination.Key{Time: row.CreatedAt, ID: row.ID} },
-		Convert:    privacy.FilterRows(s.Privacy, db, recipientID, getSenderID, privacy.Pair.CanViewProfile),
+		Query:         db.Where("to_id = ? AND state = 'pending'", recipientID),
+		TimeColumn:    "created_at",
+		IDColumn:      "id",
+		ExtraRowCount: 6,
+		GetKey:        func(row model.MessageRequest) pagination.Key { return pagination.Key{Time: row.CreatedAt, ID: row.ID} },
+		Convert:       privacy.FilterRows(s.Privacy, db, recipientID, getSenderID, privacy.Pair.CanViewProfile),
 	}
 }
 

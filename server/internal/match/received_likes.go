@@ -88,11 +88,12 @@ func (s *Service) newLikeList(ctx context.Context, viewerID uuid.UUID) privacy.L
 	getSenderID := func(like model.Like) uuid.UUID { return like.FromID }
 	return privacy.List[model.Like]{
 		// NOT IN hashes the viewer's answers. With NOT EXISTS, PostgreSQL compares every like with every answer.
-		Query:      db.Where("to_id = ? AND passed = false AND from_id NOT IN (SELECT to_id FROM likes WHERE from_id = ?)", viewerID, viewerID),
-		TimeColumn: "created_at",
-		IDColumn:   "id",
-		GetKey:     func(like model.Like) pagination.Key { return pagination.Key{Time: like.CreatedAt, ID: like.ID} },
-		Convert:    privacy.FilterRows(s.Privacy, db, viewerID, getSenderID, privacy.Pair.CanViewProfile),
+		Query:         db.Where("to_id = ? AND passed = false AND from_id NOT IN (SELECT to_id FROM likes WHERE from_id = ?)", viewerID, viewerID),
+		TimeColumn:    "created_at",
+		IDColumn:      "id",
+		ExtraRowCount: 6,
+		GetKey:        func(like model.Like) pagination.Key { return pagination.Key{Time: like.CreatedAt, ID: like.ID} },
+		Convert:       privacy.FilterRows(s.Privacy, db, viewerID, getSenderID, privacy.Pair.CanViewProfile),
 	}
 }
 

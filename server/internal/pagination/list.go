@@ -15,9 +15,6 @@ const DefaultPageSize = 20
 // MaxCount is where Count stops, so that a badge costs the same for every member.
 const MaxCount = 50
 
-// extraRowCount lets a batch fill its page in one query although some rows are hidden.
-const extraRowCount = 10
-
 // Key is the position of a row in a list.
 type Key struct {
 	Time time.Time
@@ -30,6 +27,8 @@ type List[Row, Item any] struct {
 	TimeColumn    string
 	IDColumn      string
 	IsOldestFirst bool
+	// ExtraRowCount lets one query fill a page although that many rows are hidden.
+	ExtraRowCount int
 	GetKey        func(Row) Key
 	// Convert returns one item for each row, which is nil when the row is hidden.
 	Convert func([]Row) ([]*Item, error)
@@ -69,7 +68,7 @@ func ConvertEach[Row, Item any](convert func(Row) Item) func([]Row) ([]*Item, er
 
 func (l List[Row, Item]) readItems(after *Key, itemCount int) ([]Item, *Key, error) {
 	items := make([]Item, 0, itemCount)
-	batchSize := itemCount + extraRowCount
+	batchSize := itemCount + l.ExtraRowCount
 	for {
 		rows, err := l.readRows(after, batchSize)
 		if err != nil || len(rows) == 0 {

@@ -42,9 +42,10 @@ func (s *Service) newPhotoAccessList(ctx context.Context, ownerID uuid.UUID, sta
 		return pair.CanViewProfile() || state == apitypes.PhotoAccessStateGranted
 	}
 	return privacy.List[model.PhotoAccess]{
-		Query:      db.Where("owner_id = ? AND state = ?", ownerID, state),
-		TimeColumn: "updated_at",
-		IDColumn:   "viewer_id",
+		Query:         db.Where("owner_id = ? AND state = ?", ownerID, state),
+		TimeColumn:    "updated_at",
+		IDColumn:      "viewer_id",
+		ExtraRowCount: 6,
 		GetKey: func(access model.PhotoAccess) pagination.Key {
 			return pagination.Key{Time: access.UpdatedAt, ID: access.ViewerID}
 		},
