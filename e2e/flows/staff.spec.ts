@@ -4,6 +4,8 @@ import { Account } from '../support/Account';
 import { CONSOLE_BROWSER, test } from '../support/fixtures';
 import { createMember } from '../support/members';
 
+const HAVE_ENOUGH_DATA = 4;
+
 test('acceptance: an approved selfie earns the badge and satisfies the verified-only rule', async ({
   openApp,
 }) => {
@@ -22,6 +24,8 @@ test('acceptance: an approved selfie earns the badge and satisfies the verified-
   await test.step('take a selfie', async () => {
     await app.page.goto('/verification');
     await app.press('verification.start');
+    // In a browser, expo-camera reports that it is ready before it has a frame to capture.
+    await expect(app.page.locator('video')).toHaveJSProperty('readyState', HAVE_ENOUGH_DATA);
     await app.press('verification.capture');
     await app.press('verification.submit');
     await expect(app.findText('We’re taking a look')).toBeVisible();
