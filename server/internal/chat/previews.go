@@ -26,7 +26,7 @@ func loadPreviews(db *gorm.DB, entries []conversationEntry) (map[uuid.UUID]previ
 		readableSequences = append(readableSequences, pair.GetLastReadableSequence())
 	}
 	rows, err := database.ScanRows[preview](db.Raw(`
-		SELECT newest.*, (
+		SELECT newest.conversation_id, newest.sequence, newest.id, newest.sender_id, newest.client_id, newest.body, newest.sent_at, newest.read_at, (
 			SELECT count(*) FROM messages
 			WHERE conversation_id = c.id AND sender_id = c.partner_id AND sequence > c.last_read AND sequence <= c.last_readable
 		) AS unread_count
