@@ -72,6 +72,7 @@ func (s search) scanCells(db, scan *gorm.DB, cells []int) *gorm.DB {
 		s.viewer.InterestedIn, pq.Array(cells), scan))
 }
 
+// buildScan compares genders with ascii, because that expression is the key of both indexes.
 func (s search) buildScan(db *gorm.DB, bounds windowBounds) *gorm.DB {
 	scan := s.applyFilters(db.Table("profiles").Select("activity_rank, user_id").Where("is_published AND ascii(gender) = ascii(scanned_gender)")).
 		Where("user_id NOT IN (SELECT to_id FROM likes WHERE from_id = ?)", s.viewer.UserID)
